@@ -1,0 +1,27 @@
+/** Directories whose code imports neither React nor React Native. */
+const LOGIC_TESTS = '<rootDir>/test/{domain,importer,exporter,storage,scripts}/**/*.test.ts';
+
+const sharedConfig = {
+  // Many dependencies publish only ES modules or untranspiled React Native source.
+  transformIgnorePatterns: [
+    '/generated/',
+    'node_modules/(?!(@?react-native|@react-navigation|@legendapp|@dr.pogodin|@sayem314|@exodus|@formatjs|pdfjs-dist|marked|htmlparser2|dom|entities|uuid|immer|standard-navigation))',
+  ],
+  transform: {
+    '\\.(js|mjs|ts|tsx)$': 'babel-jest',
+    '\\.(png|ttf|otf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {...sharedConfig, displayName: 'logic', testEnvironment: 'node', testMatch: [LOGIC_TESTS]},
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}', `!${LOGIC_TESTS}`],
+    },
+  ],
+};
