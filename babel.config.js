@@ -2,4 +2,14 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // htmlparser2 uses `export * as`. The worklets plugin must come last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  overrides: [
+    {
+      // A function, since Babel rejects a pattern when a caller passes no file name.
+      test: fileName => /node_modules[\\/]pdfjs-dist[\\/]/.test(fileName ?? ''),
+      plugins: [
+        '@babel/plugin-transform-class-static-block',
+        './scripts/babel/removeModuleLoading.js',
+      ],
+    },
+  ],
 };

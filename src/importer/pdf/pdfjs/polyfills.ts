@@ -1,0 +1,45 @@
+import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {toHex} from '@exodus/bytes/hex.js';
+import {ReadableStream} from 'web-streams-polyfill';
+
+/** Non-enumerable, like a built-in: pdf.js refuses to start if `for...in` lists a polyfill. */
+function defineIfMissing(target: object, name: string, value: unknown): void {
+  if (!(name in target)) {
+    Object.defineProperty(target, name, {value, writable: true, configurable: true});
+  }
+}
+
+function getOrInsertComputed<Key, Value>(
+  this: Map<Key, Value>,
+  key: Key,
+  computeValue: (key: Key) => Value,
+): Value | undefined {
+  if (!this.has(key)) {
+    this.set(key, computeValue(key));
+  }
+  return this.get(key);
+}
+
+function createResolvers() {
+  const resolvers = {};
+  const promise = new Promise((resolve, reject) => Object.assign(resolvers, {resolve, reject}));
+  return {promise, ...resolvers};
+}
+
+function tryCallback(callback: (...args: unknown[]) => unknown, ...args: unknown[]) {
+  return new Promise(resolve => resolve(callback(...args)));
+}
+
+/** pdf.js constructs one at load, and uses the methods only to draw and to trace image masks. */
+class EmptyDomMatrix {}
+
+defineIfMissing(globalThis, 'DOMMatrix', EmptyDomMatrix);
+defineIfMissing(globalThis, 'ReadableStream', ReadableStream);
+defineIfMissing(globalThis, 'TextDecoder', TextDecoder);
+defineIfMissing(Map.prototype, 'getOrInsertComputed', getOrInsertComputed);
+defineIfMissing(Uint8Array.prototype, 'toHex', function (this: Uint8Array) {
+  return toHex(this);
+});
+// Hermes has these two. Node 20 does not.
+defineIfMissing(Promise, 'withResolvers', createResolvers);
+defineIfMissing(Promise, 'try', tryCallback);
