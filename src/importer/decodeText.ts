@@ -1,4 +1,4 @@
-import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {getBOMEncoding, normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {MAX_DOCUMENT_CHAR_COUNT} from '../domain/document';
 import {ImportError} from '../domain/errors';
 
@@ -6,8 +6,6 @@ import {ImportError} from '../domain/errors';
 const DECODER_LABELS: Readonly<Record<string, string>> = {
   ascii: 'utf-8',
   'utf-8': 'utf-8',
-  'utf-8-sig': 'utf-8',
-  'utf-16': 'utf-16le',
   'utf-16-le': 'utf-16le',
   'utf-16-be': 'utf-16be',
   cp1252: 'windows-1252',
@@ -28,18 +26,36 @@ const DECODER_LABELS: Readonly<Record<string, string>> = {
 /** An ASCII prefix of this length fills a document, so a later byte cannot change the result. */
 const MAX_DETECTION_BYTE_COUNT = MAX_DOCUMENT_CHAR_COUNT * 1.25;
 
+/**
+ * The detector takes a text that starts with "BM", "MZ" or "ID3" for a binary file. Leading spaces
+ * disable its file signatures, and an even count keeps UTF-16 aligned.
+ */
+const PADDING_BYTE_COUNT = 2;
+const SPACE_BYTE = 0x20;
+
+const CHUNK_BYTE_COUNT = 16 * 1024;
+
 function detectEncoding(bytes: Uint8Array): string {
   const {chardet} = require('jschardet') as typeof import('jschardet');
-  const {encoding, mimeType} = chardet.detect(bytes, {
+  const prefix = bytes.subarray(0, MAX_DETECTION_BYTE_COUNT);
+  const sample = new Uint8Array(PADDING_BYTE_COUNT + prefix.length).fill(SPACE_BYTE);
+  sample.set(prefix, PADDING_BYTE_COUNT);
+  const {encoding} = chardet.detect(sample, {
     compatNames: false,
     includeEncodings: Object.keys(DECODER_LABELS),
-    maxBytes: MAX_DETECTION_BYTE_COUNT,
+    maxBytes: sample.length,
   });
   const label = DECODER_LABELS[encoding ?? ''];
   if (!label) {
-    throw new ImportError('corrupt', `bytes are not text: detected mimeType is ${mimeType}`);
+    throw new ImportError('corrupt', `bytes are binary data: detected encoding is ${encoding}`);
   }
   return label;
+}
+
+function createDecoder(bytes: Uint8Array, declaredEncoding?: string | null) {
+  return new TextDecoder(
+    getBOMEncoding(bytes) ?? normalizeEncoding(declaredEncoding ?? '') ?? detectEncoding(bytes),
+  );
 }
 
 /**
@@ -47,6 +63,24 @@ function detectEncoding(bytes: Uint8Array): string {
  * else by the detected encoding. Throws a `corrupt` `ImportError` if detection finds binary data.
  */
 export function decodeText(bytes: Uint8Array, declaredEncoding?: string | null): string {
-  const encoding = normalizeEncoding(declaredEncoding ?? '') ?? detectEncoding(bytes);
-  return legacyHookDecode(bytes, encoding);
+  return createDecoder(bytes, declaredEncoding).decode(bytes);
+}
+
+export interface TextChunk {
+  text: string;
+  /** The fraction of the input that ends with this chunk. */
+  progress: number;
+}
+
+/** Like `decodeText`, but decodes on demand, so the caller can yield or stop between chunks. */
+export function* decodeTextChunks(
+  bytes: Uint8Array,
+  declaredEncoding?: string | null,
+): Generator<TextChunk> {
+  const decoder = createDecoder(bytes, declaredEncoding);
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
+    const end = Math.min(start + CHUNK_BYTE_COUNT, bytes.length);
+    const text = decoder.decode(bytes.subarray(start, end), {stream: end < bytes.length});
+    yield {text, progress: end / bytes.length};
+  }
 }

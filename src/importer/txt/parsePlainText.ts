@@ -1,0 +1,37 @@
+import type {TextChunk} from '../decodeText';
+import type {ImportContext} from '../formatImporter';
+import {BlockClassifier} from './BlockClassifier';
+import {parseLine} from './line';
+import {ParagraphReader} from './ParagraphReader';
+import {readSegments, splitIntoChunks} from './segments';
+import {estimateWrapWidth} from './wrapWidth';
+
+/** The wrap width is estimated for each batch, because one file can mix layouts. */
+const BATCH_LINE_COUNT = 400;
+
+export async function parsePlainTextChunks(
+  chunks: Iterable<TextChunk>,
+  context: ImportContext,
+): Promise<void> {
+  const classifier = new BlockClassifier(block => context.addBlock(block));
+  const reader = new ParagraphReader(paragraph => classifier.addParagraph(paragraph));
+  for (const {text, progress} of readSegments(chunks)) {
+    const sourceLines = text.slice(0, -1).split('\n');
+    for (let start = 0; start < sourceLines.length; start += BATCH_LINE_COUNT) {
+      const lines = sourceLines.slice(start, start + BATCH_LINE_COUNT).map(parseLine);
+      reader.wrapWidth = estimateWrapWidth(lines) ?? reader.wrapWidth;
+      lines.forEach(line => reader.addLine(line));
+      if (context.isFull()) {
+        return;
+      }
+      await context.checkpoint(progress);
+    }
+  }
+  reader.flush();
+  classifier.flush();
+}
+
+/** Adds the paragraphs, headings and list items of a plain text, such as one that the user typed. */
+export function parsePlainText(text: string, context: ImportContext): Promise<void> {
+  return parsePlainTextChunks(splitIntoChunks(text), context);
+}

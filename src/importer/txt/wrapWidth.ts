@@ -1,0 +1,53 @@
+import {isMidSentence, type Line, measureExtendedWidth} from './line';
+
+const MIN_WRAP_WIDTH = 30;
+const MAX_WRAP_WIDTH = 200;
+/** Verse is narrower than this, so narrower text needs stronger evidence of wrapping. */
+const MAX_VERSE_WIDTH = 55;
+/** Ignores the few lines that overflow, such as those with a URL. */
+const WIDTH_PERCENTILE = 0.9;
+/** In wrapped prose, at least this share of the breaks after long lines is inside a sentence. */
+const MIN_MID_SENTENCE_SHARE = 0.3;
+const MIN_NARROW_FULL_SHARE = 0.9;
+/** A line counts as full from this share of the wrap width, since edited text is ragged. */
+export const FULL_LINE_SHARE = 0.75;
+
+interface LineBreak {
+  width: number;
+  extendedWidth: number;
+  isMidSentence: boolean;
+}
+
+function findLineBreaks(lines: readonly Line[]): LineBreak[] {
+  const lineBreaks: LineBreak[] = [];
+  lines.forEach((line, index) => {
+    const nextLine = lines[index + 1];
+    if (line.width >= MIN_WRAP_WIDTH * FULL_LINE_SHARE && nextLine?.text) {
+      lineBreaks.push({
+        width: line.width,
+        extendedWidth: measureExtendedWidth(line, nextLine),
+        isMidSentence: line.width <= MAX_WRAP_WIDTH && isMidSentence(line, nextLine),
+      });
+    }
+  });
+  return lineBreaks;
+}
+
+/** Returns the column at which `lines` are hard-wrapped, or null without evidence of wrapping. */
+export function estimateWrapWidth(lines: readonly Line[]): number | null {
+  const lineBreaks = findLineBreaks(lines);
+  const samples = lineBreaks.filter(lineBreak => lineBreak.isMidSentence);
+  const widths = Uint8Array.from(samples.map(sample => sample.width)).sort();
+  const wrapWidth = widths[Math.floor(widths.length * WIDTH_PERCENTILE)] ?? 0;
+  const longLineCount = lineBreaks.filter(({width}) => width >= wrapWidth * FULL_LINE_SHARE).length;
+  if (wrapWidth < MIN_WRAP_WIDTH || samples.length < longLineCount * MIN_MID_SENTENCE_SHARE) {
+    return null;
+  }
+  if (wrapWidth > MAX_VERSE_WIDTH) {
+    return wrapWidth;
+  }
+  // A program wraps only where the next word does not fit. A poet also breaks elsewhere.
+  const fullCount = samples.filter(sample => sample.extendedWidth >= wrapWidth).length;
+  const isProse = fullCount >= samples.length * MIN_NARROW_FULL_SHARE;
+  return isProse && samples.length * 2 >= lineBreaks.length ? wrapWidth : null;
+}
