@@ -1,0 +1,48 @@
+import type JSZip from 'jszip';
+import {ImportError} from '../../domain/errors';
+
+declare module 'jszip' {
+  // JSZip documents this method, and its type declarations omit it.
+  interface JSZipObject {
+    internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+  }
+}
+
+/** Resolves to the next chunk of at most 16 KiB, or to null at the end. */
+export type ChunkReader = () => Promise<Uint8Array | null>;
+
+/** Inflates `entry` on demand. The stream is paused while inflated chunks wait to be read. */
+export function createChunkReader(entry: JSZip.JSZipObject): ChunkReader {
+  const chunks: Uint8Array[] = [];
+  let isEnded = false;
+  let error: ImportError | null = null;
+  let notifyReader = () => {};
+
+  const stream = entry.internalStream('uint8array');
+  stream.on('data', chunk => {
+    chunks.push(chunk);
+    stream.pause();
+    notifyReader();
+  });
+  stream.on('end', () => {
+    isEnded = true;
+    notifyReader();
+  });
+  stream.on('error', cause => {
+    error = new ImportError('corrupt', 'ZIP entry does not inflate', {cause});
+    notifyReader();
+  });
+
+  return async () => {
+    if (chunks.length === 0 && !isEnded && !error) {
+      await new Promise<void>(resolve => {
+        notifyReader = resolve;
+        stream.resume();
+      });
+    }
+    if (error) {
+      throw error;
+    }
+    return chunks.shift() ?? null;
+  };
+}

@@ -1,0 +1,89 @@
+import {XMLParser} from 'fast-xml-parser';
+import {Parser} from 'htmlparser2';
+import {ImportError} from '../../domain/errors';
+import type {Archive} from './archive';
+import {checkNestingDepth} from './limits';
+
+/** A tree is built in one blocking call, so only parts with a few elements are read that way. */
+const MAX_TREE_CHAR_COUNT = 1024 * 1024;
+
+export type XmlAttributes = Readonly<Record<string, string>>;
+
+/** Names are local: a document may bind a namespace to any prefix. */
+export interface XmlHandler {
+  onOpen?(name: string, attributes: XmlAttributes, parentName: string | undefined): void;
+  onText?(text: string, parentName: string | undefined): void;
+  onClose?(name: string): void;
+}
+
+/** Returns the attribute whose local name is `name`. */
+export function getAttribute(attributes: XmlAttributes, name: string): string | undefined {
+  for (const key in attributes) {
+    if (key === name || key.endsWith(`:${name}`)) {
+      return attributes[key];
+    }
+  }
+  return undefined;
+}
+
+/** Parses an entry of any size in chunks. Resolves to false if its root element never closes. */
+export async function streamXml(
+  archive: Archive,
+  path: string,
+  handler: XmlHandler,
+): Promise<boolean> {
+  const openNames: string[] = [];
+  let hasRoot = false;
+  const parser = new Parser(
+    {
+      onopentag(qualifiedName, attributes) {
+        checkNestingDepth(openNames.length);
+        const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+        handler.onOpen?.(name, attributes, openNames[openNames.length - 1]);
+        openNames.push(name);
+        hasRoot = true;
+      },
+      ontext(text) {
+        handler.onText?.(text, openNames[openNames.length - 1]);
+      },
+      onclosetag() {
+        const name = openNames.pop() ?? '';
+        handler.onClose?.(name);
+      },
+    },
+    {xmlMode: true, detachStrings: false},
+  );
+  await archive.streamText(path, text => parser.write(text));
+  const isComplete = hasRoot && openNames.length === 0;
+  parser.end();
+  return isComplete;
+}
+
+/** Returns the text at `keys` in a small entry. Of repeated elements, the first is taken. */
+export async function readXmlValue(
+  archive: Archive,
+  path: string,
+  keys: readonly string[],
+): Promise<string | undefined> {
+  const xml = await archive.readText(path, MAX_TREE_CHAR_COUNT);
+  const parser = new XMLParser({
+    alwaysCreateTextNode: true,
+    attributeNamePrefix: '@',
+    htmlEntities: true,
+    ignoreAttributes: false,
+    parseTagValue: false,
+    removeNSPrefix: true,
+    trimValues: false,
+  });
+  let node: unknown;
+  try {
+    node = parser.parse(xml);
+  } catch (cause) {
+    throw new ImportError('corrupt', 'XML entry does not parse', {cause});
+  }
+  for (const key of keys) {
+    const child: unknown = node instanceof Object ? Reflect.get(node, key) : undefined;
+    node = Array.isArray(child) ? child[0] : child;
+  }
+  return typeof node === 'string' ? node : undefined;
+}

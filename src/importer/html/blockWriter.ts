@@ -1,0 +1,143 @@
+import type {RawBlock} from '../formatImporter';
+import type {Attributes, ElementRole} from './classifyElement';
+import type {CloseAction, InlineWriter} from './inlineWriter';
+import type {LineMode} from './joinLines';
+import {createListCounter, type ListCounter} from './listCounter';
+import type {StyleTrait} from './stylesheet';
+import {TableWriter} from './tableWriter';
+
+const MAX_HEADING_LEVEL = 6;
+const DEFAULT_ARIA_LEVEL = 2;
+
+/** What the enclosing block elements say about the text inside them. */
+interface BlockScope {
+  headingLevel: number | null;
+  lineMode: LineMode;
+  isPreformatted: boolean;
+  listCounter: ListCounter | null;
+}
+
+function getHeadingLevel(name: string, attributes: Attributes): number {
+  const level = Number(/^h\d$/.test(name) ? name.charAt(1) : attributes['aria-level']);
+  return Number.isInteger(level) && level >= 1
+    ? Math.min(level, MAX_HEADING_LEVEL)
+    : DEFAULT_ARIA_LEVEL;
+}
+
+/** Turns the buffered inline text into blocks at the boundaries of block elements. */
+export class BlockWriter {
+  private readonly table: TableWriter;
+  private scope: BlockScope = {
+    headingLevel: null,
+    lineMode: 'prose',
+    isPreformatted: false,
+    listCounter: null,
+  };
+  /** The marker of a list item whose first block is not written yet. */
+  private itemMarker: string | null = null;
+
+  constructor(
+    private readonly inline: InlineWriter,
+    addBlock: (block: RawBlock) => void,
+  ) {
+    this.table = new TableWriter(addBlock);
+  }
+
+  get isInHeading(): boolean {
+    return this.scope.headingLevel !== null;
+  }
+
+  appendText(text: string): void {
+    const {buffer} = this.inline;
+    if (this.scope.isPreformatted) {
+      text.split('\n').forEach((line, index) => {
+        if (index > 0) {
+          buffer.breakLine();
+        }
+        buffer.append(line);
+      });
+    } else {
+      buffer.append(text);
+    }
+    if (buffer.isOversized) {
+      this.writeTexts(buffer.takeCompleteTexts(this.scope.lineMode));
+    }
+  }
+
+  /** Inside `pre`, a `code` element says that the lines are not wrapped prose. */
+  markAsCode(): void {
+    if (this.scope.isPreformatted) {
+      this.scope = {...this.scope, lineMode: 'separate'};
+    }
+  }
+
+  openElement(
+    role: ElementRole,
+    name: string,
+    attributes: Attributes,
+    traits: readonly StyleTrait[],
+  ): CloseAction {
+    this.endParagraph();
+    const outerScope = this.scope;
+    if (role === 'heading') {
+      const headingLevel = getHeadingLevel(name, attributes);
+      this.scope = {...outerScope, headingLevel, lineMode: 'joined'};
+    } else if (role === 'preformatted') {
+      this.scope = {...outerScope, isPreformatted: true, lineMode: 'wrapped'};
+    } else if (role === 'list') {
+      const isNumbered = name === 'ol' && !traits.includes('unnumbered');
+      this.scope = {...outerScope, listCounter: isNumbered ? createListCounter(attributes) : null};
+    } else if (role === 'listItem') {
+      const marker = outerScope.listCounter?.(attributes) ?? '';
+      this.itemMarker = traits.includes('unnumbered') ? '' : marker;
+    } else if (role === 'row') {
+      this.table.flush();
+    } else if (role === 'cell') {
+      this.table.startCell();
+    }
+    const closeInline = this.inline.openElement(role, attributes);
+    return () => {
+      closeInline?.();
+      this.closeElement(role);
+      this.scope = outerScope;
+    };
+  }
+
+  /** Writes all buffered text. */
+  flush(): void {
+    this.endParagraph();
+    this.table.flush();
+  }
+
+  private closeElement(role: ElementRole): void {
+    this.endParagraph();
+    if (role === 'listItem') {
+      this.itemMarker = null;
+    } else if (role === 'row') {
+      this.table.flush();
+    } else if (role === 'cell') {
+      this.table.endCell();
+    }
+  }
+
+  private endParagraph(): void {
+    const {buffer, notes} = this.inline;
+    this.writeTexts(buffer.takeTexts(this.itemMarker === null ? this.scope.lineMode : 'joined'));
+    while (notes.length > 0) {
+      this.table.write({kind: 'paragraph', text: notes.shift() ?? ''});
+    }
+  }
+
+  private writeTexts(texts: readonly string[]): void {
+    const {headingLevel} = this.scope;
+    for (const blockText of texts) {
+      const text = (this.itemMarker ?? '') + blockText;
+      if (headingLevel !== null) {
+        this.table.write({kind: 'heading', text, headingLevel});
+      } else {
+        this.table.write({kind: this.itemMarker === null ? 'paragraph' : 'listItem', text});
+      }
+      this.itemMarker = null;
+    }
+  }
+}

@@ -1,0 +1,87 @@
+/** The CSS effects that change what is read. `shown` is any `display` other than `none`. */
+export type StyleTrait = 'hidden' | 'shown' | 'block' | 'superscript' | 'subscript' | 'unnumbered';
+
+/** Traits by simple selector: `tag`, `.class`, `tag.class` or `#id`. */
+export type Stylesheet = ReadonlyMap<string, readonly StyleTrait[]>;
+
+/** A larger stylesheet belongs to a site's framework and would stall the import. It is ignored. */
+export const MAX_STYLESHEET_CHAR_COUNT = 200_000;
+
+const TRAIT_PATTERNS: readonly (readonly [StyleTrait, RegExp])[] = [
+  ['hidden', /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i],
+  ['shown', /(?:^|[;\s])(?:display\s*:\s*(?!none)\w|visibility\s*:\s*visible)/i],
+  ['block', /(?:^|[;\s])display\s*:\s*block/i],
+  ['superscript', /vertical-align\s*:\s*super/i],
+  ['subscript', /vertical-align\s*:\s*sub/i],
+  ['unnumbered', /list-style(?:-type)?\s*:\s*(?:none|disc|circle|square)/i],
+];
+const RELEVANT_PROPERTY = /display|visibility|vertical-align|list-style/i;
+const SIMPLE_SELECTOR = /^(?:[\w-]*\.[\w-]+|#?[\w-]+)$/;
+const COMMENT = /\/\*[^]*?(?:\*\/|$)/g;
+
+export function parseDeclarations(declarations: string): StyleTrait[] {
+  return RELEVANT_PROPERTY.test(declarations)
+    ? TRAIT_PATTERNS.filter(([, pattern]) => pattern.test(declarations)).map(([trait]) => trait)
+    : [];
+}
+
+/** Returns the classes and ids of the elements that `selector` styles. */
+function getSubjectNames(selector: string): string[] {
+  const subject = selector.split(/[\s>+~]/).pop() ?? '';
+  return subject.match(/[.#][\w-]+/g) ?? [];
+}
+
+/**
+ * Reads the unconditional rules with simple selectors. There is no cascade: any other rule that
+ * can show an element counts as `shown`, so that text is dropped only when it is always hidden.
+ */
+export function parseStylesheet(css: string): Stylesheet {
+  const stylesheet = new Map<string, StyleTrait[]>();
+  if (css.length > MAX_STYLESHEET_CHAR_COUNT) {
+    return stylesheet;
+  }
+  const addTraits = (selector: string, traits: StyleTrait[]) =>
+    stylesheet.set(selector, [...new Set([...(stylesheet.get(selector) ?? []), ...traits])]);
+
+  let atRuleDepth = 0;
+  for (const rule of css.replace(COMMENT, '').split('}')) {
+    const segments = rule.split('{');
+    // "@media x { a { b" opens an at-rule, and a segment without a brace closes one.
+    atRuleDepth = Math.max(0, atRuleDepth + segments.length - 2);
+    const traits = parseDeclarations(segments.pop() ?? '');
+    const selectorList = traits.length > 0 ? (segments.pop()?.split(';').pop() ?? '') : '';
+    for (const selector of selectorList.split(',').map(text => text.trim())) {
+      if (atRuleDepth === 0 && SIMPLE_SELECTOR.test(selector)) {
+        addTraits(selector, traits);
+      } else if (traits.includes('shown')) {
+        getSubjectNames(selector).forEach(name => addTraits(name, ['shown']));
+      }
+    }
+  }
+  return stylesheet;
+}
+
+/** Returns the traits that the `style` attribute and `stylesheets` give to an element. */
+export function getStyleTraits(
+  name: string,
+  attributes: Readonly<Record<string, string>>,
+  stylesheets: readonly Stylesheet[],
+): StyleTrait[] {
+  const {class: classList, id, style} = attributes;
+  const selectors = id ? [name, `#${id}`] : [name];
+  if (classList && stylesheets.length > 0) {
+    for (const className of classList.split(' ')) {
+      selectors.push(`.${className}`, `${name}.${className}`);
+    }
+  }
+  const inlineTraits = style ? parseDeclarations(style) : [];
+  let traits = inlineTraits;
+  for (const stylesheet of stylesheets) {
+    for (const selector of selectors) {
+      const ruleTraits = stylesheet.get(selector);
+      traits = ruleTraits ? traits.concat(ruleTraits) : traits;
+    }
+  }
+  const isOverridden = traits.includes('shown') && !inlineTraits.includes('hidden');
+  return isOverridden ? traits.filter(trait => trait !== 'hidden') : traits;
+}
