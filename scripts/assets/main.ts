@@ -1,3 +1,5 @@
 import {writeFonts} from './writeFonts';
+import {writeIcons} from './writeIcons';
 
 writeFonts();
+writeIcons();
