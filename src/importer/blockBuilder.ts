@@ -90,7 +90,7 @@ function clampHeadingLevel(headingLevel: number | undefined): number {
 export async function buildBlocks(
   importBlocks: (context: ImportContext) => Promise<ImportMetadata | void>,
   checkpoint: Checkpoint,
-): Promise<ParsedText & {metadataTitle: string | undefined}> {
+): Promise<{parsedText: ParsedText; metadataTitle: string | undefined}> {
   const builder = new BlockBuilder();
   let queue: RawBlock[] = [];
 
@@ -124,12 +124,9 @@ export async function buildBlocks(
   await flushQueue(1);
 
   const {blocks, wordCount, charCount, totalDurationFactor, isTruncated} = builder;
+  const notices = {isTruncated, textlessPageCount: metadata?.textlessPageCount ?? 0};
   return {
-    blocks,
-    wordCount,
-    charCount,
-    totalDurationFactor,
-    notices: {isTruncated, textlessPageCount: metadata?.textlessPageCount ?? 0},
+    parsedText: {blocks, wordCount, charCount, totalDurationFactor, notices},
     metadataTitle: metadata?.title,
   };
 }

@@ -5,6 +5,6 @@ import type {FormatImporter} from '../../../src/importer/formatImporter';
 
 /** Runs one importer through the real block builder. Its errors pass through unmapped. */
 export async function collectBlocks(importer: FormatImporter, bytes: Uint8Array): Promise<Block[]> {
-  const {blocks} = await buildBlocks(context => importer(bytes, context), createCheckpoint());
-  return blocks;
+  const {parsedText} = await buildBlocks(context => importer(bytes, context), createCheckpoint());
+  return parsedText.blocks;
 }
