@@ -1,8 +1,9 @@
 import {MAX_BLOCK_CHAR_COUNT} from '../../domain/document';
 import type {TextChunk} from '../decodeText';
+import {findSplitIndex} from '../findSplitIndex';
 
 const CHUNK_CHAR_COUNT = 16 * 1024;
-/** A longer line is cut. The block builder would split it anyway, but in one synchronous call. */
+/** A longer line is cut, which bounds the work per segment. It would span several blocks anyway. */
 const MAX_LINE_CHAR_COUNT = 4 * MAX_BLOCK_CHAR_COUNT;
 const LINE_ENDING = /\r\n?|[\v\x85\u2028]/g;
 const PARAGRAPH_SEPARATOR = /[\f\u2029]/g;
@@ -12,19 +13,6 @@ export function* splitIntoChunks(text: string): Generator<TextChunk> {
     const end = Math.min(start + CHUNK_CHAR_COUNT, text.length);
     yield {text: text.slice(start, end), progress: end / text.length};
   }
-}
-
-/** Returns the offset after the last sentence end in `text`, else its last space, else a limit. */
-function findCutOffset(text: string): number {
-  const tailOffset = text.length - MAX_BLOCK_CHAR_COUNT;
-  const tail = text.slice(tailOffset);
-  const sentenceEndIndex = Math.max(tail.lastIndexOf('. '), tail.lastIndexOf('。'));
-  const index = sentenceEndIndex >= 0 ? sentenceEndIndex : tail.lastIndexOf(' ');
-  if (index >= 0) {
-    return tailOffset + index + 1;
-  }
-  const isInsideSurrogatePair = (text.codePointAt(MAX_LINE_CHAR_COUNT - 1) ?? 0) > 0xffff;
-  return isInsideSurrogatePair ? MAX_LINE_CHAR_COUNT - 1 : MAX_LINE_CHAR_COUNT;
 }
 
 function normalizeLineEndings(text: string): string {
@@ -45,7 +33,7 @@ export function* readSegments(chunks: Iterable<TextChunk>): Generator<TextChunk>
       remainder = remainder.slice(end);
     }
     while (remainder.length > MAX_LINE_CHAR_COUNT) {
-      const cutOffset = findCutOffset(remainder);
+      const cutOffset = findSplitIndex(remainder, MAX_LINE_CHAR_COUNT);
       yield {text: `${remainder.slice(0, cutOffset)}\n\n`, progress};
       remainder = remainder.slice(cutOffset);
     }
