@@ -17,7 +17,7 @@ const MAX_STYLESHEET_COUNT = 32;
 export interface HtmlOptions {
   addBlock(block: RawBlock): void;
   /** True in a book, where a `nav` element is the contents page and not a site's menu. */
-  keepsNavigation?: boolean;
+  isBook?: boolean;
   stylesheets?: readonly Stylesheet[];
   /** Receives the `id` of each element, after the blocks before that element are written. */
   onAnchor?(id: string): void;
@@ -102,12 +102,12 @@ export class HtmlHandler implements Partial<Handler> {
   /** Decides the roles that depend on where the element stands. */
   private resolveRole(name: string, attributes: Attributes, traits: StyleTrait[]): ElementRole {
     // An SVG root is a page of a book. An embedded one is an image.
-    if (name === 'svg' && this.openElements.length === 0 && this.options.keepsNavigation) {
+    if (name === 'svg' && this.openElements.length === 0 && this.options.isBook) {
       return 'block';
     }
     const role = classifyElement(name, attributes, traits);
     if (role === 'navigation') {
-      return this.options.keepsNavigation ? 'block' : 'skipped';
+      return this.options.isBook ? 'block' : 'skipped';
     }
     if (role === 'control') {
       const isPartOfText = this.blocks.isInHeading || this.inline.buffer.hasLineText();

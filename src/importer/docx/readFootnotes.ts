@@ -1,0 +1,52 @@
+import {MAX_DOCUMENT_CHAR_COUNT} from '../../domain/document';
+import type {Archive} from '../archive/archive';
+import {checkLimit} from '../archive/limits';
+import {getAttribute, streamXml} from '../archive/xml';
+import type {RawBlock} from '../formatImporter';
+import type {Definitions} from './paragraph';
+import {StoryHandler} from './storyHandler';
+
+/** Footnotes are held in memory until their references are read. */
+const MAX_FOOTNOTE_CHAR_COUNT = MAX_DOCUMENT_CHAR_COUNT * 4;
+const MAX_FOOTNOTE_BLOCK_COUNT = 100_000;
+
+/** Returns the blocks of each footnote by its id. */
+export async function readFootnotes(
+  archive: Archive,
+  path: string | undefined,
+  definitions: Definitions,
+): Promise<Map<string, RawBlock[]>> {
+  const blocksById = new Map<string, RawBlock[]>();
+  if (!path) {
+    return blocksById;
+  }
+  let id = '';
+  let charCount = 0;
+  let blockCount = 0;
+  const handler = new StoryHandler({
+    definitions,
+    addBlock(block) {
+      charCount += block.text.length;
+      blockCount += 1;
+      checkLimit('footnote character count', charCount, MAX_FOOTNOTE_CHAR_COUNT);
+      checkLimit('footnote block count', blockCount, MAX_FOOTNOTE_BLOCK_COUNT);
+      const blocks = blocksById.get(id) ?? [];
+      blocks.push(block);
+      blocksById.set(id, blocks);
+    },
+  });
+  await streamXml(archive, path, {
+    onOpen(name, attributes, parentName) {
+      id = name === 'footnote' ? (getAttribute(attributes, 'id') ?? '') : id;
+      handler.onOpen(name, attributes, parentName);
+    },
+    onText: (text, parentName) => handler.onText(text, parentName),
+    onClose(name) {
+      handler.onClose(name);
+      if (name === 'footnote') {
+        handler.flush();
+      }
+    },
+  });
+  return blocksById;
+}
