@@ -1,0 +1,5 @@
+import '../hermes/vm/phoneGlobals';
+import {serveTask} from '../hermes/vm/serveTask';
+import {extractFile} from './extractFile';
+
+serveTask(extractFile);
