@@ -1,31 +1,54 @@
+import type {PDFDocumentProxy} from 'pdfjs-dist';
+
 import {ImportError} from '../../domain/errors';
-import type {FormatImporter} from '../formatImporter';
+import type {FormatImporter, ImportContext, ImportMetadata} from '../formatImporter';
+import {LayoutAnalyzer} from './layout/LayoutAnalyzer';
+import {readOutline} from './pdfjs/readOutline';
+import {readPage} from './pdfjs/readPage';
 import {withPdfDocument} from './pdfjs/withPdfDocument';
 
-export const importPdf: FormatImporter = async (bytes, context) => {
-  try {
-    return await withPdfDocument(bytes, async document => {
-      const {info} = await document.getMetadata();
-      if ('EncryptFilterName' in info && info.EncryptFilterName) {
-        throw new ImportError('protected', 'PDF has an encryption dictionary');
-      }
-      for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
-        const reader = (await document.getPage(pageNumber)).streamTextContent().getReader();
-        let text = '';
-        for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-          for (const item of chunk.value.items) {
-            text += item.str + (item.hasEOL ? ' ' : '');
-          }
-        }
-        context.addBlock({kind: 'paragraph', text, pageNumber});
-        await context.checkpoint(pageNumber / document.numPages);
-      }
-      return {};
-    });
-  } catch (error) {
-    if (error instanceof Error && error.name === 'PasswordException') {
-      throw new ImportError('protected', 'PDF requires a password', {cause: error});
-    }
-    throw error;
+/** Bounds both memory and the pages that are read past the character cap. */
+const MAX_BATCH_PAGE_COUNT = 64;
+
+interface DocumentInfo {
+  Title?: string;
+  EncryptFilterName?: string | null;
+}
+
+async function importDocument(
+  document: PDFDocumentProxy,
+  context: ImportContext,
+): Promise<ImportMetadata> {
+  const info: DocumentInfo = (await document.getMetadata()).info;
+  if (info.EncryptFilterName) {
+    throw new ImportError('protected', 'PDF has an encryption dictionary');
   }
-};
+  const pageCount = document.numPages;
+  // Equal batches: a short last one would have too few pages to reveal its running headers.
+  const batchPageCount = Math.ceil(pageCount / Math.ceil(pageCount / MAX_BATCH_PAGE_COUNT));
+  let readPageCount = 0;
+  let textlessPageCount = 0;
+  const checkpoint = () => context.checkpoint(readPageCount / pageCount);
+  const analyzer = new LayoutAnalyzer({addBlock: context.addBlock, checkpoint});
+  const outline = await readOutline(document, checkpoint);
+
+  while (readPageCount < pageCount && !context.isFull()) {
+    const pageProxy = await document.getPage(readPageCount + 1);
+    const page = await readPage(pageProxy, checkpoint);
+    analyzer.addPage(page, (pageProxy.ref && outline.get(pageProxy.ref.num)) ?? []);
+    textlessPageCount += page.content.length === 0 ? 1 : 0;
+    readPageCount++;
+    if (readPageCount % batchPageCount === 0 || readPageCount === pageCount) {
+      await analyzer.flushBatch(readPageCount === pageCount);
+    }
+    await checkpoint();
+  }
+  return {title: info.Title, textlessPageCount};
+}
+
+export const importPdf: FormatImporter = (bytes, context) =>
+  withPdfDocument(bytes, document => importDocument(document, context)).catch((error: unknown) => {
+    throw error instanceof Error && error.name === 'PasswordException'
+      ? new ImportError('protected', 'PDF requires a password', {cause: error})
+      : error;
+  });

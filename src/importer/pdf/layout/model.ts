@@ -1,0 +1,81 @@
+/**
+ * Horizontal text at a position, in points. The page is turned so that the text reads from left to
+ * right, and `baseline` grows downward. A threshold named `…_EM` is a multiple of `fontSize`.
+ */
+export interface PositionedText {
+  text: string;
+  left: number;
+  right: number;
+  baseline: number;
+  fontSize: number;
+  isBold: boolean;
+  isMonospace: boolean;
+}
+
+/** Text in one font, as pdf.js reports it. */
+export interface Run extends PositionedText {
+  followsSpace: boolean;
+}
+
+/** Adjacent runs on one baseline: a line of a column, a table cell or a label. */
+export interface Segment extends PositionedText {
+  runs: Run[];
+}
+
+export interface Line extends PositionedText {
+  /** A table row or an entry in a table of contents. */
+  isTabular: boolean;
+  /** Starts with the raised label of a footnote. */
+  isNote: boolean;
+}
+
+/** Consecutive lines, one below the other, without a large gap. */
+export interface TextBox {
+  lines: Line[];
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export interface Page<Content> {
+  pageNumber: number;
+  width: number;
+  height: number;
+  /** In the order in which the page draws it. */
+  content: Content[];
+  /** Text at a right angle to `content`, a list for each direction. */
+  sidewaysContent: Content[][];
+}
+
+export interface Paragraph {
+  lines: Line[];
+  pageNumber: number;
+  lastPageNumber: number;
+  /** It is the first of its box and not indented, so it may continue an earlier paragraph. */
+  hasOpenStart: boolean;
+  /** It is the last of its box and its last line is full, so it may continue later. */
+  hasOpenEnd: boolean;
+}
+
+/** What the pages read so far say about the document's running text. */
+export interface BodyStyle {
+  fontSize: number;
+  /** The distance between baselines, as a multiple of the font size. */
+  lineSpacing: number;
+  isBold: boolean;
+  isMonospace: boolean;
+}
+
+const FONT_SIZE_TOLERANCE = 0.07;
+
+export function hasSameFontSize(first: {fontSize: number}, second: {fontSize: number}): boolean {
+  return Math.abs(first.fontSize - second.fontSize) <= FONT_SIZE_TOLERANCE * first.fontSize;
+}
+
+export function overlapsHorizontally(
+  first: {left: number; right: number},
+  second: {left: number; right: number},
+): boolean {
+  return first.left < second.right && second.left < first.right;
+}

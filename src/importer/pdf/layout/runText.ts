@@ -1,0 +1,59 @@
+import {formatSubscript, formatSuperscript} from '../../inline/superscript';
+import {groupConsecutive} from './collections';
+import type {PositionedText, Run} from './model';
+import {joinOverprinted, overprintsRun} from './overprint';
+
+const MIN_SPACE_EM = 0.15;
+const MAX_SCRIPT_SIZE_RATIO = 0.9;
+const MIN_SUPERSCRIPT_SHIFT_EM = 0.18;
+const MIN_SUBSCRIPT_SHIFT_EM = 0.08;
+
+type Script = 'superscript' | 'subscript' | 'normal';
+
+export function getScript(run: Run, line: PositionedText): Script {
+  if (run.fontSize > MAX_SCRIPT_SIZE_RATIO * line.fontSize) {
+    return 'normal';
+  }
+  const shiftEm = (line.baseline - run.baseline) / line.fontSize;
+  if (shiftEm >= MIN_SUPERSCRIPT_SHIFT_EM) {
+    return 'superscript';
+  }
+  return -shiftEm >= MIN_SUBSCRIPT_SHIFT_EM ? 'subscript' : 'normal';
+}
+
+function getSeparator(previous: Run | undefined, run: Run): string {
+  if (!previous) {
+    return '';
+  }
+  const minSpaceWidth = MIN_SPACE_EM * Math.max(previous.fontSize, run.fontSize);
+  return run.followsSpace || run.left - previous.right > minSpaceWidth ? ' ' : '';
+}
+
+function concatenateRuns(runs: Run[]): string {
+  return runs.reduce((text, run, index) => {
+    const previous = runs[index - 1];
+    return previous && !run.followsSpace && overprintsRun(previous, run)
+      ? joinOverprinted(text, run.text)
+      : text + getSeparator(previous, run) + run.text;
+  }, '');
+}
+
+/** Returns the text of `runs`, with those above and below the baseline of `line` as scripts. */
+export function joinRuns(runs: Run[], line: PositionedText): string {
+  if (runs.length === 1) {
+    return runs[0]!.text;
+  }
+  const groups = groupConsecutive(
+    runs,
+    (previous, run) => getScript(previous, line) === getScript(run, line),
+  );
+  return groups.reduce((text, group, index) => {
+    const script = getScript(group[0]!, line);
+    const prefix = text + getSeparator(groups[index - 1]?.at(-1), group[0]!);
+    const groupText = concatenateRuns(group);
+    if (script === 'normal') {
+      return prefix + groupText;
+    }
+    return prefix + (script === 'superscript' ? formatSuperscript : formatSubscript)(groupText);
+  }, '');
+}

@@ -1,0 +1,95 @@
+import {addCount, findMostFrequent, groupBy, groupConsecutive} from './collections';
+import {mergeDropCaps} from './dropCaps';
+import type {PositionedText, Run, Segment} from './model';
+import {removeCopies} from './overprint';
+import {joinRuns} from './runText';
+
+/** Wider than an ordinary word space, and narrower than a gutter between columns. */
+const MAX_RUN_GAP_EM = 0.8;
+/** Leaves room for a superscript, a subscript and the parts of an inline fraction. */
+const MAX_BASELINE_SHIFT_EM = 0.65;
+/** Text may start left of the end of the text before it, as a denominator does. */
+const MAX_BACKTRACK_EM = 1;
+const MAX_ABUTTING_GAP_EM = 0.5;
+/** Smaller text beside the largest is a script or a small capital, unless there is far more of it. */
+const MIN_MAIN_SIZE_SHARE = 0.25;
+
+/** True if `next` lies on the line of `previous` and does not start before it. */
+export function followsOnLine(previous: PositionedText, next: PositionedText): boolean {
+  const fontSize = Math.max(previous.fontSize, next.fontSize);
+  return (
+    Math.abs(next.baseline - previous.baseline) <= MAX_BASELINE_SHIFT_EM * fontSize &&
+    next.left >= previous.left - MAX_BACKTRACK_EM * fontSize
+  );
+}
+
+function continuesSegment(previous: Run, run: Run, group: Run[]): boolean {
+  return (
+    run.left - previous.right <= MAX_RUN_GAP_EM * Math.max(previous.fontSize, run.fontSize) &&
+    (followsOnLine(previous, run) || followsOnLine(group[0]!, run))
+  );
+}
+
+/** Returns the run that sets the baseline and the font size of `runs`. */
+function findMainRun(runs: Run[]): Run {
+  const firstRun = runs[0]!;
+  if (runs.every(run => run.fontSize === firstRun.fontSize)) {
+    return runs.reduce((longest, run) => (run.text.length > longest.text.length ? run : longest));
+  }
+  const widthBySize = new Map<number, number>();
+  runs.forEach(run => addCount(widthBySize, run.fontSize, run.right - run.left));
+  const commonSize = findMostFrequent(widthBySize) ?? firstRun.fontSize;
+  const minWidth = MIN_MAIN_SIZE_SHARE * widthBySize.get(commonSize)!;
+  const candidates = runs.filter(run => widthBySize.get(run.fontSize)! >= minWidth);
+  return candidates.reduce(
+    (main, run) => (run.fontSize > main.fontSize ? run : main),
+    candidates[0] ?? firstRun,
+  );
+}
+
+export function createSegment(runs: Run[]): Segment {
+  const mainRun = runs.length === 1 ? runs[0]! : findMainRun(runs);
+  let {left, right} = mainRun;
+  runs.forEach(run => {
+    left = Math.min(left, run.left);
+    right = Math.max(right, run.right);
+  });
+  return {
+    runs,
+    text: joinRuns(runs, mainRun),
+    left,
+    right,
+    baseline: mainRun.baseline,
+    fontSize: mainRun.fontSize,
+    // A bullet, a script or a symbol in another font does not change the style.
+    isBold: mainRun.isBold && runs.every(run => run.isBold || run.text.length <= 2),
+    isMonospace: runs.every(run => run.isMonospace),
+  };
+}
+
+function abutsSegment(previous: Segment, segment: Segment): boolean {
+  return Math.abs(segment.left - previous.right) <= MAX_ABUTTING_GAP_EM * segment.fontSize;
+}
+
+/** Merges the parts of a line that the page draws apart, as when it draws one font at a time. */
+function mergeAbuttingSegments(segments: Segment[]): Segment[] {
+  const mergedByPart = new Map<Segment, Segment>();
+  groupBy(segments, segment => Math.round(segment.baseline)).forEach(row => {
+    if (row.length === 1) {
+      return;
+    }
+    row.sort((first, second) => first.left - second.left);
+    for (const parts of groupConsecutive(row, abutsSegment).filter(group => group.length > 1)) {
+      const merged = createSegment(parts.flatMap(part => part.runs));
+      parts.forEach(part => mergedByPart.set(part, merged));
+    }
+  });
+  return mergedByPart.size === 0
+    ? segments
+    : [...new Set(segments.map(segment => mergedByPart.get(segment) ?? segment))];
+}
+
+export function buildSegments(runs: Run[]): Segment[] {
+  const runGroups = groupConsecutive(mergeDropCaps(removeCopies(runs)), continuesSegment);
+  return mergeAbuttingSegments(runGroups.map(createSegment));
+}

@@ -1,0 +1,48 @@
+import {endsSentence, isWideChar, startsLowerCase} from '../../txt/line';
+
+/** Word processors take their bullets from symbol fonts, in the private use area. */
+const BULLET = /^[•◦▪▫‣⁃●○■□◆◇❖►▶▸➢➤✓✔·∙\uf000-\uf0ff] ?/;
+/** These also occur at the start of a wrapped line. */
+const TEXT_BULLET = /^[-–*∗] (?=[^*∗])/;
+const ITEM_NUMBER =
+  /^(?:(?:\d{1,3}[.)]|\(?(?:[a-z]|[ivx]{2,4})\)|(?:[a-z]|[ivx]{2,4})\.|\(\d{1,3}\)|\[\d{1,3}\]) |\d{1,3}、)/;
+const CAPTION_LABEL =
+  /^(?:fig(?:ur[ea]|\.)|tab(?:le(?:au)?|ell[ea]|la|\.)|taula|abb(?:ildung|\.)|listing|algorithm|exhibit|plate|[图圖表]) ?[\dIVX]+(?:[.–-]\d+)*(?:[.:：]| [A-Z:–—\u4e00-\u9fff]|$)/i;
+const LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ῼ\u3040-\ud7af]/;
+const CASELESS_LETTER = /^[\u05d0-\u1cff\uac00-\ud7af]/;
+/** The share of lines that start inside a sentence, above which the lines are running text. */
+const MIN_PROSE_SHARE = 0.4;
+
+export function startsWithBullet(text: string): boolean {
+  return BULLET.test(text);
+}
+
+export function startsWithListMarker(text: string): boolean {
+  return BULLET.test(text) || TEXT_BULLET.test(text) || ITEM_NUMBER.test(text);
+}
+
+export function removeBullet(text: string): string {
+  return text.replace(startsWithBullet(text) ? BULLET : TEXT_BULLET, '');
+}
+
+export function isCaption(text: string): boolean {
+  return !startsLowerCase(text) && CAPTION_LABEL.test(text);
+}
+
+export function hasLetter(text: string): boolean {
+  return LETTER.test(text);
+}
+
+/** True for a lower-case start, and for a script that has no capital to mark a new sentence. */
+export function mayStartMidSentence(text: string): boolean {
+  return startsLowerCase(text) || isWideChar(text.charAt(0)) || CASELESS_LETTER.test(text);
+}
+
+export function continuesSentence(text: string, nextText: string): boolean {
+  return mayStartMidSentence(nextText) && !endsSentence(text);
+}
+
+export function isProse(lines: {text: string}[]): boolean {
+  const wrappedLines = lines.filter(line => mayStartMidSentence(line.text));
+  return wrappedLines.length >= MIN_PROSE_SHARE * lines.length;
+}
