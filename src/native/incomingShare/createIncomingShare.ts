@@ -25,7 +25,7 @@ export function createIncomingShare(): IncomingShareService {
     subscribe(listener) {
       listeners.add(listener);
       pendingItems.splice(0).forEach(deliverItem);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
   };
 }

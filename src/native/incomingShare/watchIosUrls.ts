@@ -30,6 +30,6 @@ export function watchIosUrls(onItem: (item: IncomingItem) => void): void {
     }
   }
 
-  Linking.addEventListener('url', ({url}) => void receiveUrl(url));
+  Linking.addEventListener('url', ({url}) => receiveUrl(url));
   void receiveLaunchUrl();
 }
