@@ -1,5 +1,4 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
-import {toHex} from '@exodus/bytes/hex.js';
 import {ReadableStream} from 'web-streams-polyfill';
 
 /** Non-enumerable, like a built-in: pdf.js refuses to start if `for...in` lists a polyfill. */
@@ -20,6 +19,11 @@ function getOrInsertComputed<Key, Value>(
   return this.get(key);
 }
 
+/** Not from `@exodus/bytes`, which delegates to this method when it exists and would recurse. */
+function toHex(this: Uint8Array): string {
+  return Array.from(this, byte => byte.toString(16).padStart(2, '0')).join('');
+}
+
 function createResolvers() {
   const resolvers = {};
   const promise = new Promise((resolve, reject) => Object.assign(resolvers, {resolve, reject}));
@@ -37,9 +41,7 @@ defineIfMissing(globalThis, 'DOMMatrix', EmptyDomMatrix);
 defineIfMissing(globalThis, 'ReadableStream', ReadableStream);
 defineIfMissing(globalThis, 'TextDecoder', TextDecoder);
 defineIfMissing(Map.prototype, 'getOrInsertComputed', getOrInsertComputed);
-defineIfMissing(Uint8Array.prototype, 'toHex', function (this: Uint8Array) {
-  return toHex(this);
-});
+defineIfMissing(Uint8Array.prototype, 'toHex', toHex);
 // Hermes has these two. Node 20 does not.
 defineIfMissing(Promise, 'withResolvers', createResolvers);
 defineIfMissing(Promise, 'try', tryCallback);
