@@ -14,7 +14,7 @@ const MAX_MARKER_CHAR_COUNT = 100;
 const MAX_NOTE_MARK_CHAR_COUNT = 4;
 
 /** A list without list markup, as pandoc writes it and as people type it: a marker and a tab. */
-const TYPED_MARKER = /^(?:[•◦▪·–*-]|\(?(?:\d{1,3}|[a-z]|[ivxlc]{2,6})[.)]) ?\t/i;
+const TYPED_MARKER = /^(?:[•◦▪]\s|(?:[·–*-]|\(?(?:\d{1,3}|[a-z]|[ivxlc]{2,6})[.)]) ?\t)/i;
 /** Word draws its second-level bullet as the letter "o". */
 const BULLET_MARKER = /^(?:o|[^\w\u0370-\u1fff\u2460-\u24ff\u3040-\ud7af\uff10-\uff5a]*)$/;
 

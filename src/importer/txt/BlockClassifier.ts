@@ -7,7 +7,7 @@ import {
   isUpperCaseTitle,
 } from './chapterTitle';
 import {parseListItem} from './listMarker';
-import type {Paragraph} from './ParagraphReader';
+import type {Paragraph} from './lineJoining';
 
 const DEFAULT_HEADING_LEVEL = 2;
 const MAX_UNDERLINED_CHAR_COUNT = 100;
@@ -22,11 +22,11 @@ interface Entry {
 
 function findHeadingLevel(previous: Entry | null, entry: Entry, next: Entry): number | null {
   const {text, lineCount, precedingBlankLineCount, underlineChar} = entry.paragraph;
+  const isAboveBody = next.paragraph.text.length >= MIN_BODY_CHAR_COUNT;
   if (entry.divisionName !== null) {
     // Consecutive chapter titles are a table of contents.
     const isBeforeSibling = next.divisionName === entry.divisionName;
     const isAfterSibling = previous?.divisionName === entry.divisionName;
-    const isAboveBody = next.paragraph.text.length >= MIN_BODY_CHAR_COUNT;
     const isListed =
       isBeforeSibling || (isAfterSibling && !(precedingBlankLineCount && isAboveBody));
     return isListed ? null : getDivisionLevel(entry.divisionName);
@@ -46,9 +46,7 @@ function findHeadingLevel(previous: Entry | null, entry: Entry, next: Entry): nu
     return null;
   }
   const isSetOff =
-    precedingBlankLineCount > followingBlankLineCount &&
-    next.paragraph.text.length >= MIN_BODY_CHAR_COUNT &&
-    isCapitalizedPhrase(text);
+    precedingBlankLineCount > followingBlankLineCount && isAboveBody && isCapitalizedPhrase(text);
   const isTitle = isSetOff || isUpperCaseTitle(text) || isSectionTitle(text);
   return isTitle ? DEFAULT_HEADING_LEVEL : null;
 }

@@ -15,16 +15,17 @@ export async function parsePlainTextChunks(
 ): Promise<void> {
   const classifier = new BlockClassifier(block => context.addBlock(block));
   const reader = new ParagraphReader(paragraph => classifier.addParagraph(paragraph));
+  let wrapWidth: number | null = null;
   for (const {text, progress} of readSegments(chunks)) {
     const sourceLines = text.slice(0, -1).split('\n');
     for (let start = 0; start < sourceLines.length; start += BATCH_LINE_COUNT) {
       const lines = sourceLines.slice(start, start + BATCH_LINE_COUNT).map(parseLine);
-      reader.wrapWidth = estimateWrapWidth(lines) ?? reader.wrapWidth;
-      lines.forEach(line => reader.addLine(line));
+      wrapWidth = estimateWrapWidth(lines, wrapWidth);
+      lines.forEach(line => reader.addLine(line, wrapWidth));
+      await context.checkpoint(progress);
       if (context.isFull()) {
         return;
       }
-      await context.checkpoint(progress);
     }
   }
   reader.flush();

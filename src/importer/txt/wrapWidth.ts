@@ -9,6 +9,8 @@ const WIDTH_PERCENTILE = 0.9;
 /** In wrapped prose, at least this share of the breaks after long lines is inside a sentence. */
 const MIN_MID_SENTENCE_SHARE = 0.3;
 const MIN_NARROW_FULL_SHARE = 0.9;
+/** Fewer line breaks than this do not overrule the estimate for the preceding text. */
+const MIN_DECISIVE_BREAK_COUNT = 20;
 /** A line counts as full from this share of the wrap width, since edited text is ragged. */
 export const FULL_LINE_SHARE = 0.75;
 
@@ -33,9 +35,7 @@ function findLineBreaks(lines: readonly Line[]): LineBreak[] {
   return lineBreaks;
 }
 
-/** Returns the column at which `lines` are hard-wrapped, or null without evidence of wrapping. */
-export function estimateWrapWidth(lines: readonly Line[]): number | null {
-  const lineBreaks = findLineBreaks(lines);
+function estimateFromBreaks(lineBreaks: readonly LineBreak[]): number | null {
   const samples = lineBreaks.filter(lineBreak => lineBreak.isMidSentence);
   const widths = Uint8Array.from(samples.map(sample => sample.width)).sort();
   const wrapWidth = widths[Math.floor(widths.length * WIDTH_PERCENTILE)] ?? 0;
@@ -50,4 +50,24 @@ export function estimateWrapWidth(lines: readonly Line[]): number | null {
   const fullCount = samples.filter(sample => sample.extendedWidth >= wrapWidth).length;
   const isProse = fullCount >= samples.length * MIN_NARROW_FULL_SHARE;
   return isProse && samples.length * 2 >= lineBreaks.length ? wrapWidth : null;
+}
+
+/** Returns the column at which `lines` are hard-wrapped, or null if they are not. */
+export function estimateWrapWidth(
+  lines: readonly Line[],
+  previousWidth: number | null,
+): number | null {
+  const lineBreaks = findLineBreaks(lines);
+  if (previousWidth !== null && lineBreaks.length < MIN_DECISIVE_BREAK_COUNT) {
+    return previousWidth;
+  }
+  const wrapWidth = estimateFromBreaks(lineBreaks);
+  if (wrapWidth !== null || previousWidth === null) {
+    return wrapWidth;
+  }
+  // Verse can outnumber the prose between it, which is still wrapped as before.
+  const isWrappedAsBefore = lineBreaks.some(
+    lineBreak => lineBreak.isMidSentence && lineBreak.extendedWidth >= previousWidth,
+  );
+  return isWrappedAsBefore ? previousWidth : null;
 }
