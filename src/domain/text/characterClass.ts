@@ -20,7 +20,8 @@ export type CharacterClass = (typeof CharacterClass)[keyof typeof CharacterClass
 const CLASS_PATTERNS: [RegExp, CharacterClass][] = [
   [/[\s\u200b]/, CharacterClass.SPACE],
   // U+0E33 and U+0EB3 are Thai and Lao vowels that attach to the previous consonant.
-  [/\p{M}|\u200c|\u200d|\u0e33|\u0eb3|^[\udc00-\udfff]$/u, CharacterClass.EXTENDER],
+  [/\p{M}|\u200c|\u200d|\u0e33|\u0eb3/u, CharacterClass.EXTENDER],
+  [/^[\udc00-\udfff]/, CharacterClass.EXTENDER],
   [/\p{Script=Han}/u, CharacterClass.HAN],
   [/[\u3041-\u3096\u309d\u309e]/, CharacterClass.HIRAGANA],
   [/[\p{L}\p{N}]/u, CharacterClass.LETTER],

@@ -13,13 +13,12 @@ const {LETTER, HAN, HIRAGANA, EXTENDER, SPACE, SEPARATOR, HYPHEN} = CharacterCla
 
 /** Visits the words of the Han run that begins at `runStart`, and returns the end of the last. */
 function scanHanRun(text: string, runStart: number, visit: WordCoreVisitor): number {
-  const classes = codeUnitClasses;
   let runEnd = runStart;
   let nextClass: number;
   let hasExtender = false;
   do {
     runEnd++;
-    nextClass = classes[text.charCodeAt(runEnd) | 0] || getCharacterClass(text, runEnd);
+    nextClass = getCharacterClass(text, runEnd);
     hasExtender ||= nextClass === EXTENDER;
   } while (nextClass === HAN || nextClass === EXTENDER);
 
