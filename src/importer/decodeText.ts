@@ -1,6 +1,7 @@
 import {getBOMEncoding, normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {MAX_DOCUMENT_CHAR_COUNT} from '../domain/document';
 import {ImportError} from '../domain/errors';
+import './textDecoderPolyfill';
 
 /** The detector's candidates, by its own names, with the decoder's label for each. */
 const DECODER_LABELS: Readonly<Record<string, string>> = {
