@@ -3,8 +3,9 @@ import {ImportError} from '../../domain/errors';
 export const MAX_ENTRY_COUNT = 10_000;
 /** The sum over the entries that are read. Images and fonts are not read. */
 export const MAX_INFLATED_BYTE_COUNT = 128 * 1024 * 1024;
-/** Old pages leave thousands of `font` elements open, and each one adds a level. */
-export const MAX_NESTING_DEPTH = 5_000;
+export const MAX_XML_DEPTH = 1_000;
+/** Old pages leave a `font` element open in each paragraph, and each one adds to the depth. */
+export const MAX_HTML_DEPTH = 20_000;
 
 /** Throws a `tooComplex` `ImportError` if `value`, which `name` describes, exceeds `limit`. */
 export function checkLimit(name: string, value: number, limit: number): void {
@@ -13,7 +14,7 @@ export function checkLimit(name: string, value: number, limit: number): void {
   }
 }
 
-/** Checks the depth of an element that opens inside `ancestorCount` others. */
+/** Checks the depth of an XML element or a field that opens inside `ancestorCount` others. */
 export function checkNestingDepth(ancestorCount: number): void {
-  checkLimit('nesting depth', ancestorCount + 1, MAX_NESTING_DEPTH);
+  checkLimit('nesting depth', ancestorCount + 1, MAX_XML_DEPTH);
 }

@@ -5,7 +5,7 @@ import type {Archive} from './archive';
 import {checkNestingDepth} from './limits';
 
 /** A tree is built in one blocking call, so only parts with a few elements are read that way. */
-const MAX_TREE_CHAR_COUNT = 1024 * 1024;
+const MAX_TREE_CHAR_COUNT = 256 * 1024;
 
 export type XmlAttributes = Readonly<Record<string, string>>;
 
@@ -59,12 +59,12 @@ export async function streamXml(
   return isComplete;
 }
 
-/** Returns the text at `keys` in a small entry. Of repeated elements, the first is taken. */
-export async function readXmlValue(
+/** Returns the text of every node that the path `keys` selects in a small entry. */
+export async function readXmlValues(
   archive: Archive,
   path: string,
   keys: readonly string[],
-): Promise<string | undefined> {
+): Promise<string[]> {
   const xml = await archive.readText(path, MAX_TREE_CHAR_COUNT);
   const parser = new XMLParser({
     alwaysCreateTextNode: true,
@@ -75,15 +75,14 @@ export async function readXmlValue(
     removeNSPrefix: true,
     trimValues: false,
   });
-  let node: unknown;
+  let nodes: unknown[];
   try {
-    node = parser.parse(xml);
+    nodes = [parser.parse(xml)];
   } catch (cause) {
     throw new ImportError('corrupt', 'XML entry does not parse', {cause});
   }
   for (const key of keys) {
-    const child: unknown = node instanceof Object ? Reflect.get(node, key) : undefined;
-    node = Array.isArray(child) ? child[0] : child;
+    nodes = nodes.flatMap(node => (node instanceof Object ? Reflect.get(node, key) : []));
   }
-  return typeof node === 'string' ? node : undefined;
+  return nodes.filter(node => typeof node === 'string');
 }

@@ -1,9 +1,6 @@
 import {getAttribute, type XmlAttributes} from '../archive/xml';
+import {decodeSymbolByte} from '../rtf/symbolFont';
 
-/** The characters of the Symbol font from code 0x20 and from code 0xA0. */
-const SYMBOL_LOW_CHARS =
-  ' !∀#∃%&∋()∗+,−./0123456789:;<=>?≅ΑΒΧΔΕΦΓΗΙϑΚΛΜΝΟΠΘΡΣΤΥςΩΞΨΖ[∴]⊥_‾αβχδεφγηιϕκλμνοπθρστυϖωξψζ{|}∼';
-const SYMBOL_HIGH_CHARS = '€ϒ′≤⁄∞ƒ♣♦♥♠↔←↑→↓°±″≥×∝∂•÷≠≡≈…|—↵ℵℑℜ℘⊗⊕∅∩∪⊃⊇⊄⊂⊆∈∉∠∇®©™∏√⋅¬∧∨⇔⇐⇑⇒⇓◊〈®©™∑';
 /** The symbols that Word's AutoCorrect and forms insert. */
 const WINGDINGS_CHARS = new Map([
   [0x4a, '☺'],
@@ -25,10 +22,7 @@ export function getSymbolText(attributes: XmlAttributes): string {
   const charCode = parseInt(getAttribute(attributes, 'char') ?? '', 16);
   const fontCode = charCode % PRIVATE_USE_OFFSET;
   if (font === 'Symbol') {
-    return (
-      (fontCode < 0xa0 ? SYMBOL_LOW_CHARS[fontCode - 0x20] : SYMBOL_HIGH_CHARS[fontCode - 0xa0]) ??
-      ' '
-    );
+    return decodeSymbolByte(fontCode);
   }
   if (/dings/i.test(font)) {
     return (font === 'Wingdings' && WINGDINGS_CHARS.get(fontCode)) || ' ';

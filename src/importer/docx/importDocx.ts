@@ -1,6 +1,6 @@
 import {ImportError} from '../../domain/errors';
 import {Archive} from '../archive/archive';
-import {readXmlValue, streamXml} from '../archive/xml';
+import {readXmlValues, streamXml} from '../archive/xml';
 import type {FormatImporter, RawBlock} from '../formatImporter';
 import {ListCounters} from './listCounters';
 import {readFootnotes} from './readFootnotes';
@@ -11,12 +11,12 @@ import {StoryHandler} from './storyHandler';
 
 const TITLE_KEYS = ['coreProperties', 'title', '#text'];
 
-/** Damaged metadata costs the title, not the document. */
+/** Damaged or oversized metadata costs the title, not the document. */
 async function readTitle(archive: Archive, path: string | undefined): Promise<string | undefined> {
   try {
-    return path && (await readXmlValue(archive, path, TITLE_KEYS));
+    return path && (await readXmlValues(archive, path, TITLE_KEYS))[0];
   } catch (error) {
-    if (error instanceof ImportError && error.code === 'corrupt') {
+    if (error instanceof ImportError) {
       return undefined;
     }
     throw error;

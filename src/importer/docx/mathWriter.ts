@@ -27,6 +27,7 @@ const DEFAULT_CHARS = new Map<string, Partial<MathElement>>([
   ['nary', {prefix: '∫'}],
   ['eqArr', {separator: '; '}],
   ['mr', {suffix: '; ', separator: ' '}],
+  ['f', {prefix: ' ', suffix: ' '}],
   ['fName', {suffix: ' '}],
 ]);
 

@@ -1,7 +1,7 @@
 import {ImportError} from '../../domain/errors';
 import type {Archive} from '../archive/archive';
 import {resolvePath} from '../archive/paths';
-import {readXmlValue, streamXml, type XmlAttributes} from '../archive/xml';
+import {readXmlValues, streamXml, type XmlAttributes} from '../archive/xml';
 
 const CONTAINER_PATH = 'META-INF/container.xml';
 const ROOT_FILE_KEYS = ['container', 'rootfiles', 'rootfile', '@full-path'];
@@ -51,7 +51,9 @@ function findMarkupPath(manifest: ReadonlyMap<string, ManifestItem>, id: string)
 }
 
 async function findPackagePath(archive: Archive): Promise<string> {
-  const fullPath = await readXmlValue(archive, CONTAINER_PATH, ROOT_FILE_KEYS);
+  const fullPaths = await readXmlValues(archive, CONTAINER_PATH, ROOT_FILE_KEYS);
+  // A container may also list a PDF rendition.
+  const fullPath = fullPaths.find(path => /\.opf$/i.test(path)) ?? fullPaths[0];
   if (!fullPath) {
     throw new ImportError('corrupt', `${CONTAINER_PATH} names no rootfile`);
   }

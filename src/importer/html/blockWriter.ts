@@ -14,6 +14,8 @@ interface BlockScope {
   headingLevel: number | null;
   lineMode: LineMode;
   isPreformatted: boolean;
+  /** True in a table of contents, whose entries carry their own numbers. */
+  isNavigation: boolean;
   listCounter: ListCounter | null;
 }
 
@@ -24,6 +26,10 @@ function getHeadingLevel(name: string, attributes: Attributes): number {
     : DEFAULT_ARIA_LEVEL;
 }
 
+function isUnnumbered(traits: readonly StyleTrait[]): boolean {
+  return traits.includes('unnumbered') && !traits.includes('decimal');
+}
+
 /** Turns the buffered inline text into blocks at the boundaries of block elements. */
 export class BlockWriter {
   private readonly table: TableWriter;
@@ -31,6 +37,7 @@ export class BlockWriter {
     headingLevel: null,
     lineMode: 'prose',
     isPreformatted: false,
+    isNavigation: false,
     listCounter: null,
   };
   /** The marker of a list item whose first block is not written yet. */
@@ -77,7 +84,12 @@ export class BlockWriter {
     attributes: Attributes,
     traits: readonly StyleTrait[],
   ): CloseAction {
+    const endsHeading = name === 'p' && this.isInHeading && !this.inline.buffer.isEmpty;
     this.endParagraph();
+    if (endsHeading) {
+      // The end tag of the heading is missing or names another level.
+      this.scope = {...this.scope, headingLevel: null, lineMode: 'prose'};
+    }
     const outerScope = this.scope;
     if (role === 'heading') {
       const headingLevel = getHeadingLevel(name, attributes);
@@ -85,11 +97,14 @@ export class BlockWriter {
     } else if (role === 'preformatted') {
       this.scope = {...outerScope, isPreformatted: true, lineMode: 'wrapped'};
     } else if (role === 'list') {
-      const isNumbered = name === 'ol' && !traits.includes('unnumbered');
-      this.scope = {...outerScope, listCounter: isNumbered ? createListCounter(attributes) : null};
+      const isNumbered = name === 'ol' && !outerScope.isNavigation && !isUnnumbered(traits);
+      const listCounter = isNumbered ? createListCounter(attributes, traits) : null;
+      this.scope = {...outerScope, listCounter};
+    } else if (role === 'navigation') {
+      this.scope = {...outerScope, isNavigation: true};
     } else if (role === 'listItem') {
       const marker = outerScope.listCounter?.(attributes) ?? '';
-      this.itemMarker = traits.includes('unnumbered') ? '' : marker;
+      this.itemMarker = isUnnumbered(traits) ? '' : marker;
     } else if (role === 'row') {
       this.table.flush();
     } else if (role === 'cell') {

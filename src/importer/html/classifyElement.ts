@@ -12,13 +12,13 @@ const BLOCK_ROLES = [
   'row',
   'cell',
   'locatorBlock',
+  'navigation',
 ] as const;
 
 export type ElementRole =
   | (typeof BLOCK_ROLES)[number]
   | 'inline'
   | 'skipped'
-  | 'navigation'
   | 'title'
   | 'style'
   | 'lineBreak'
@@ -46,7 +46,7 @@ const TAG_NAMES_BY_ROLE: Partial<Record<ElementRole, string>> = {
   cell: 'td th',
   skipped:
     'annotation annotation-xml audio canvas datalist defs del desc epub:case iframe metadata ' +
-    'noembed noframes rp rt script select svg template textarea video xml',
+    'noembed noframes noscript rp rt script select svg template textarea video xml',
   navigation: 'nav search',
   title: 'title',
   style: 'style',
@@ -72,7 +72,9 @@ const createTokenPattern = (names: string) => new RegExp(`(?:^|\\s)(?:${names})(
 
 /** Values of `epub:type` and `role`, and the class names that common generators use instead. */
 const SKIPPED_TYPE = createTokenPattern('(?:doc-)?page-?list|landmarks');
-const SKIPPED_CLASS = createTokenPattern('mw-editsection|mw-cite-backlink|mw-jump(?:-link)?');
+const SKIPPED_CLASS = createTokenPattern(
+  'mw-editsection|mw-cite-backlink|mw-jump(?:-link)?|skip-?link|skip-to-(?:main-)?content',
+);
 const NAVIGATION_TYPE = createTokenPattern('navigation|search|menu|menubar|toolbar');
 const LOCATOR_TYPE = createTokenPattern('(?:doc-)?pagebreak');
 const LOCATOR_CLASS = createTokenPattern('(?:page|line|verse|l)[-_]?(?:num|number|no)|pagebreak');
@@ -87,15 +89,17 @@ export function isBlockRole(role: ElementRole): boolean {
 }
 
 function isHidden(name: string, attributes: Attributes, traits: readonly StyleTrait[]): boolean {
-  // Pages hide their root until a script has run.
-  if (name === 'html' || name === 'body') {
-    return false;
-  }
-  return (
+  const isDeclaredHidden =
     traits.includes('hidden') ||
     (attributes.hidden !== undefined && attributes.hidden !== 'until-found') ||
-    (name === 'dialog' && attributes.open === undefined)
-  );
+    (name === 'dialog' && attributes.open === undefined);
+  if (!isDeclaredHidden) {
+    return false;
+  }
+  const isShownByScript = name === 'html' || name === 'body';
+  const isPopUpNote = NOTE_TYPE.test(attributes['epub:type'] ?? '');
+  const isFormulaText = /mathml/i.test(attributes.class ?? '');
+  return !isShownByScript && !isPopUpNote && !isFormulaText;
 }
 
 function getSemanticRole(attributes: Attributes, isBlock: boolean): ElementRole | null {
@@ -145,7 +149,8 @@ export function classifyElement(
   if (tagRole === 'inline' || tagRole === 'link') {
     if (traits.includes('superscript')) return tagRole === 'link' ? 'noteReference' : 'superscript';
     if (traits.includes('subscript')) return 'subscript';
-    if (traits.includes('block')) return 'line';
+    // A floating block is a drop cap, which belongs to its word.
+    if (traits.includes('block') && !traits.includes('floating')) return 'line';
   }
   return tagRole;
 }

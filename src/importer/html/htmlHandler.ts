@@ -1,5 +1,5 @@
 import type {Handler} from 'htmlparser2';
-import {checkNestingDepth} from '../archive/limits';
+import {checkLimit, MAX_HTML_DEPTH} from '../archive/limits';
 import type {RawBlock} from '../formatImporter';
 import {BlockWriter} from './blockWriter';
 import {classifyElement, isBlockRole, type Attributes, type ElementRole} from './classifyElement';
@@ -47,7 +47,7 @@ export class HtmlHandler implements Partial<Handler> {
   }
 
   onopentag(name: string, attributes: Attributes): void {
-    checkNestingDepth(this.openElements.length);
+    checkLimit('HTML nesting depth', this.openElements.length + 1, MAX_HTML_DEPTH);
     const close = this.isSkipping ? null : this.openElement(name, attributes);
     this.openElements.push({name, childCount: 0, close});
     const anchor = attributes.id ?? (name === 'a' ? attributes.name : undefined);
@@ -107,10 +107,10 @@ export class HtmlHandler implements Partial<Handler> {
     }
     const role = classifyElement(name, attributes, traits);
     if (role === 'navigation') {
-      return this.options.isBook ? 'block' : 'skipped';
+      return this.options.isBook ? role : 'skipped';
     }
     if (role === 'control') {
-      const isPartOfText = this.blocks.isInHeading || this.inline.buffer.hasLineText();
+      const isPartOfText = this.blocks.isInHeading || this.inline.buffer.hasLineText;
       return isPartOfText ? 'inline' : 'skipped';
     }
     return role;

@@ -1,7 +1,7 @@
-import {decodeText} from '../decodeText';
+import {decodeTextChunks} from '../decodeText';
 import type {FormatImporter} from '../formatImporter';
 import {getDeclaredEncoding} from './getDeclaredEncoding';
-import {parseHtml} from './parseHtml';
+import {parseHtmlChunks} from './parseHtml';
 
 export const importHtml: FormatImporter = (bytes, context) =>
-  parseHtml(decodeText(bytes, getDeclaredEncoding(bytes)), context);
+  parseHtmlChunks(decodeTextChunks(bytes, getDeclaredEncoding(bytes)), context);

@@ -1,8 +1,9 @@
 import {formatSubscript, formatSuperscript} from '../inline/superscript';
 import type {Attributes, ElementRole} from './classifyElement';
-import {formatMathOperand, type MathOperand} from './formatMath';
+import {formatMathOperand, formatMathMlElement, type MathOperand} from './formatMath';
 import {
   getMarkerReplacement,
+  isAttachedNumber,
   isCitationText,
   isLinkSymbol,
   isLocatorText,
@@ -47,7 +48,7 @@ export class InlineWriter {
         this.endLine();
         return () => this.endLine();
       case 'image':
-        if (INITIAL_LETTER.test(attributes.alt ?? '') && !this.buffer.hasLineText()) {
+        if (INITIAL_LETTER.test(attributes.alt ?? '') && !this.buffer.hasLineText) {
           this.buffer.append(attributes.alt ?? '');
         }
         return null;
@@ -79,9 +80,8 @@ export class InlineWriter {
   openMathElement(name: string, parentName: string, childIndex: number): CloseAction {
     const operand = MATH_OPERANDS.get(parentName)?.[childIndex];
     return this.transformContent(text => {
-      const content = name === 'msqrt' ? formatMathOperand('radicand', text) : text;
-      const cellText = name === 'mtd' ? `${content} ` : content;
-      return operand ? formatMathOperand(operand, cellText) : cellText;
+      const content = formatMathMlElement(name, text);
+      return operand ? formatMathOperand(operand, content) : content;
     });
   }
 
@@ -91,7 +91,7 @@ export class InlineWriter {
   }
 
   private endLine(): void {
-    if (this.buffer.hasLineText()) {
+    if (this.buffer.hasLineText) {
       this.buffer.breakLine();
     }
   }
@@ -110,12 +110,15 @@ export class InlineWriter {
 
   private openFragmentLink(): CloseAction {
     const initialSuperscriptCount = this.superscriptCount;
+    const precedingText = this.buffer.lastPart;
     return this.transformContent(text => {
       if (isLinkSymbol(text.trim())) {
         return getMarkerReplacement(text);
       }
       const isRaised = this.superscriptDepth > 0 || this.superscriptCount > initialSuperscriptCount;
-      return isNoteLinkText(text.trim(), isRaised) ? this.removeReference(text) : text;
+      const isReference =
+        isNoteLinkText(text.trim(), isRaised) || isAttachedNumber(text, precedingText);
+      return isReference ? this.removeReference(text) : text;
     });
   }
 
@@ -137,7 +140,7 @@ export class InlineWriter {
 
   /** A marker that starts a line is the label of the note itself, and stays. */
   private removeReference(text: string): string {
-    if (!this.buffer.hasLineText()) {
+    if (!this.buffer.hasLineText) {
       return `${text} `;
     }
     this.removalCount += 1;
@@ -145,7 +148,7 @@ export class InlineWriter {
   }
 
   private deferNote(text: string): string {
-    if (!this.buffer.hasLineText() || isNoteReferenceText(text.trim())) {
+    if (!this.buffer.hasLineText || isNoteReferenceText(text.trim())) {
       return this.removeReference(text);
     }
     this.notes.push(text);

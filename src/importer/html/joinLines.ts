@@ -25,29 +25,45 @@ export function removeCjkLineWraps(text: string): string {
   return text.includes('\n') && CJK_CHAR.test(text) ? text.replace(CJK_LINE_WRAP, '$1') : text;
 }
 
+/** True if `line` stops inside a sentence. */
+function isUnfinished(line: string): boolean {
+  return line !== '' && !SENTENCE_END.test(line.slice(-4));
+}
+
+function startsInLowerCase(line: string): boolean {
+  return line.charAt(0) !== line.charAt(0).toUpperCase();
+}
+
 /** Returns the text that joins `nextLine` to `line`, or null if `nextLine` starts a block. */
-function getLineSeparator(line: string, nextLine: string, mode: LineMode): string | null {
+function getLineSeparator(
+  line: string,
+  nextLine: string,
+  mode: LineMode,
+  isHardWrapped: boolean,
+): string | null {
   if (mode === 'joined' || mode === 'separate') {
     return mode === 'joined' ? ' ' : null;
   }
-  if (line === '' || SENTENCE_END.test(line.slice(-4))) {
+  if (!isUnfinished(line)) {
     return null;
   }
-  const firstChar = nextLine.charAt(0);
-  if (CJK_CHAR.test(line.slice(-1)) && CJK_CHAR.test(firstChar)) {
+  if (CJK_CHAR.test(line.slice(-1)) && CJK_CHAR.test(nextLine.charAt(0))) {
     return line.length >= MIN_WRAPPED_CJK_CHAR_COUNT ? '' : null;
   }
-  const isContinuation = mode === 'prose' && firstChar !== firstChar.toUpperCase();
-  return isContinuation || line.length >= MIN_WRAPPED_CHAR_COUNT ? ' ' : null;
+  const isContinuation = mode === 'prose' && startsInLowerCase(nextLine);
+  return isContinuation || (isHardWrapped && line.length >= MIN_WRAPPED_CHAR_COUNT) ? ' ' : null;
 }
 
 /** Returns the non-empty block texts for the trimmed `lines` of one paragraph. */
 export function joinLines(lines: readonly string[], mode: LineMode): string[] {
+  // In verse or a list of titles no line starts in lower case, however long the lines are.
+  const isHardWrapped = lines.length > 1 && lines.slice(1).some(startsInLowerCase);
   const texts: string[] = [];
   let previousLine = '';
   for (const line of lines) {
     if (line !== '') {
-      const separator = texts.length > 0 ? getLineSeparator(previousLine, line, mode) : null;
+      const separator =
+        texts.length > 0 ? getLineSeparator(previousLine, line, mode, isHardWrapped) : null;
       texts.push(separator === null ? line : texts.pop() + separator + line);
     }
     previousLine = line;

@@ -1,5 +1,6 @@
 import type {Attributes} from './classifyElement';
 import {formatListNumber, type NumberStyle} from './formatListNumber';
+import type {StyleTrait} from './stylesheet';
 
 const NUMBER_STYLES = new Map<string | undefined, NumberStyle>([
   ['a', 'lowerLetter'],
@@ -17,8 +18,14 @@ function parseInteger(text: string | undefined): number | null {
 }
 
 /** Numbers the items of an `ol` element. */
-export function createListCounter(listAttributes: Attributes): ListCounter {
-  const style = NUMBER_STYLES.get(listAttributes.type) ?? 'decimal';
+export function createListCounter(
+  listAttributes: Attributes,
+  traits: readonly StyleTrait[],
+): ListCounter {
+  const style =
+    [...NUMBER_STYLES.values()].find(numberStyle => traits.includes(numberStyle)) ??
+    NUMBER_STYLES.get(listAttributes.type) ??
+    'decimal';
   const step = listAttributes.reversed === undefined ? 1 : -1;
   // A reversed list starts at its length, which a streaming parser does not know yet.
   let nextValue = parseInteger(listAttributes.start) ?? (step > 0 ? 1 : null);

@@ -9,11 +9,18 @@ const BRACKETED_TEXT = /^\[[^\]]{0,40}\](?::.{0,12})?$/;
 const WORD = /[a-zÀ-ÿА-я]{3}|[\u3400-\u9fff]{3}/i;
 const LOCATOR =
   /^[[({]?(?:[a-z]{1,5}\.?\s)?(?:\D{0,3}\d[\d\s.:–-]{0,8}[a-z]?|[ivxlc]{1,8})\.?[\])}]?$/i;
+/** Four letters exclude abbreviations such as "p." and "fig.". */
+const WORD_END = /[a-zß-ÿ]{4}[.,;:!?"”’)]*$/;
 const PUNCTUATION_ONLY = /^[\s,;[\]()–-]*$/;
 
 /** True if a link with this trimmed `text` and a fragment target refers to a note. */
 export function isNoteLinkText(text: string, isRaised: boolean): boolean {
   return EVIDENT_NOTE_LABEL.test(text) || (isRaised && NOTE_LABEL.test(text));
+}
+
+/** True for a linked number that is written onto the end of a word, as in "known.12". */
+export function isAttachedNumber(text: string, precedingText: string): boolean {
+  return /^\d{1,3}$/.test(text) && WORD_END.test(precedingText.slice(-8));
 }
 
 export function isLinkSymbol(text: string): boolean {

@@ -1,9 +1,10 @@
 import {Parser} from 'htmlparser2';
+import type {TextChunk} from '../decodeText';
 import type {ImportContext, ImportMetadata} from '../formatImporter';
 import {HtmlHandler} from './htmlHandler';
 
 /** About 15 ms of dense markup on Hermes. */
-export const SLICE_LENGTH = 16 * 1024;
+const CHUNK_CHAR_COUNT = 16 * 1024;
 
 export function createHtmlParser(handler: HtmlHandler, isXhtml: boolean): Parser {
   // XHTML is parsed as HTML too, because books use HTML entities and are often not well-formed.
@@ -14,14 +15,32 @@ export function createHtmlParser(handler: HtmlHandler, isXhtml: boolean): Parser
   });
 }
 
-/** Adds the readable text of an HTML document or fragment to `context`. */
-export async function parseHtml(html: string, context: ImportContext): Promise<ImportMetadata> {
+/** Adds the readable text of an HTML document, given in consecutive `chunks`, to `context`. */
+export async function parseHtmlChunks(
+  chunks: Iterable<TextChunk>,
+  context: ImportContext,
+): Promise<ImportMetadata> {
   const handler = new HtmlHandler({addBlock: block => context.addBlock(block)});
-  const parser = createHtmlParser(handler, html.startsWith('<?xml'));
-  for (let offset = 0; offset < html.length && !context.isFull(); offset += SLICE_LENGTH) {
-    parser.write(html.slice(offset, offset + SLICE_LENGTH));
-    await context.checkpoint(offset / html.length);
+  let parser: Parser | undefined;
+  for (const {text, progress} of chunks) {
+    parser ??= createHtmlParser(handler, text.startsWith('<?xml'));
+    parser.write(text);
+    await context.checkpoint(progress);
+    if (context.isFull()) {
+      break;
+    }
   }
-  parser.end();
+  parser?.end();
   return {title: handler.title};
+}
+
+function* splitIntoChunks(html: string): Generator<TextChunk> {
+  for (let start = 0; start < html.length; start += CHUNK_CHAR_COUNT) {
+    yield {text: html.slice(start, start + CHUNK_CHAR_COUNT), progress: start / html.length};
+  }
+}
+
+/** Adds the readable text of an HTML document or fragment to `context`. */
+export function parseHtml(html: string, context: ImportContext): Promise<ImportMetadata> {
+  return parseHtmlChunks(splitIntoChunks(html), context);
 }

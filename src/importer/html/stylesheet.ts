@@ -1,5 +1,15 @@
+import type {NumberStyle} from './formatListNumber';
+
 /** The CSS effects that change what is read. `shown` is any `display` other than `none`. */
-export type StyleTrait = 'hidden' | 'shown' | 'block' | 'superscript' | 'subscript' | 'unnumbered';
+export type StyleTrait =
+  | 'hidden'
+  | 'shown'
+  | 'block'
+  | 'floating'
+  | 'superscript'
+  | 'subscript'
+  | 'unnumbered'
+  | NumberStyle;
 
 /** Traits by simple selector: `tag`, `.class`, `tag.class` or `#id`. */
 export type Stylesheet = ReadonlyMap<string, readonly StyleTrait[]>;
@@ -11,11 +21,17 @@ const TRAIT_PATTERNS: readonly (readonly [StyleTrait, RegExp])[] = [
   ['hidden', /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i],
   ['shown', /(?:^|[;\s])(?:display\s*:\s*(?!none)\w|visibility\s*:\s*visible)/i],
   ['block', /(?:^|[;\s])display\s*:\s*block/i],
+  ['floating', /float\s*:\s*(?:left|right)/i],
   ['superscript', /vertical-align\s*:\s*super/i],
   ['subscript', /vertical-align\s*:\s*sub/i],
   ['unnumbered', /list-style(?:-type)?\s*:\s*(?:none|disc|circle|square)/i],
+  ['decimal', /list-style(?:-type)?\s*:\s*decimal/i],
+  ['lowerLetter', /lower-(?:alpha|latin)/i],
+  ['upperLetter', /upper-(?:alpha|latin)/i],
+  ['lowerRoman', /lower-roman/i],
+  ['upperRoman', /upper-roman/i],
 ];
-const RELEVANT_PROPERTY = /display|visibility|vertical-align|list-style/i;
+const RELEVANT_PROPERTY = /display|visibility|float|vertical-align|list-style/i;
 const SIMPLE_SELECTOR = /^(?:[\w-]*\.[\w-]+|#?[\w-]+)$/;
 const COMMENT = /\/\*[^]*?(?:\*\/|$)/g;
 
@@ -25,10 +41,10 @@ export function parseDeclarations(declarations: string): StyleTrait[] {
     : [];
 }
 
-/** Returns the classes and ids of the elements that `selector` styles. */
+/** Returns the classes and ids, else the tag name, of the elements that `selector` styles. */
 function getSubjectNames(selector: string): string[] {
   const subject = selector.split(/[\s>+~]/).pop() ?? '';
-  return subject.match(/[.#][\w-]+/g) ?? [];
+  return subject.match(/[.#][\w-]+/g) ?? subject.match(/^\w+/) ?? [];
 }
 
 /**
@@ -52,7 +68,9 @@ export function parseStylesheet(css: string): Stylesheet {
     const selectorList = traits.length > 0 ? (segments.pop()?.split(';').pop() ?? '') : '';
     for (const selector of selectorList.split(',').map(text => text.trim())) {
       if (atRuleDepth === 0 && SIMPLE_SELECTOR.test(selector)) {
-        addTraits(selector, traits);
+        // A rule for every list is a reset, which rules with complex selectors undo.
+        const isReset = !/[.#]/.test(selector);
+        addTraits(selector, isReset ? traits.filter(trait => trait !== 'unnumbered') : traits);
       } else if (traits.includes('shown')) {
         getSubjectNames(selector).forEach(name => addTraits(name, ['shown']));
       }
