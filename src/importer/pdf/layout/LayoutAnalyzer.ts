@@ -1,22 +1,19 @@
 import type {RawBlock} from '../../formatImporter';
+import {createBlocks} from './blocks';
 import {BodyStyleEstimator} from './BodyStyleEstimator';
-import {groupConsecutive} from './collections';
+import {groupBy} from './collections';
 import {separateColumns} from './columns';
 import {joinContinuations, MAX_PAGE_DISTANCE} from './continuations';
-import {findHeadingLevel, type OutlineEntry} from './headings';
-import {joinLines} from './joinLines';
+import {HeadingClassifier} from './HeadingClassifier';
 import {removeLineNumbers} from './lineNumbers';
 import {buildLines} from './lines';
-import type {BodyStyle, Page, Paragraph, Run, Segment} from './model';
+import type {BodyStyle, OutlineEntry, Page, Paragraph, Run, Segment} from './model';
 import {removeNoteMarkers} from './noteMarkers';
 import {buildParagraphs} from './paragraphs';
 import {buildBoxes, orderBoxes} from './readingOrder';
 import {findRunningHeaders} from './runningHeaders';
-import {buildSegments} from './segments';
-import {removeBullet, startsWithListMarker} from './textPatterns';
+import {segmentPage} from './segments';
 import {Vocabulary} from './Vocabulary';
-
-const PRIVATE_USE_CHARS = /[\ue000-\uf8ff\ufffd]/g;
 
 export interface LayoutOutput {
   addBlock(block: RawBlock): void;
@@ -31,7 +28,7 @@ export interface LayoutOutput {
 export class LayoutAnalyzer {
   private readonly bodyStyleEstimator = new BodyStyleEstimator();
   private readonly vocabulary = new Vocabulary();
-  private readonly outlineByPage = new Map<number, OutlineEntry[]>();
+  private readonly headingClassifier = new HeadingClassifier();
   private pages: Page<Segment>[] = [];
   /** Paragraphs that a page of the next batch may continue, and those that follow them. */
   private heldParagraphs: Paragraph[] = [];
@@ -39,10 +36,10 @@ export class LayoutAnalyzer {
   constructor(private readonly output: LayoutOutput) {}
 
   addPage(page: Page<Run>, outlineEntries: OutlineEntry[]): void {
-    const content = buildSegments(page.content);
-    this.bodyStyleEstimator.addPage(content);
-    this.outlineByPage.set(page.pageNumber, outlineEntries);
-    this.pages.push({...page, content, sidewaysContent: page.sidewaysContent.map(buildSegments)});
+    const segmentedPage = segmentPage(page);
+    this.bodyStyleEstimator.addPage(segmentedPage.content);
+    this.headingClassifier.addOutlineEntries(page.pageNumber, outlineEntries);
+    this.pages.push(segmentedPage);
   }
 
   /** Outputs the blocks of the pages added since the last call. */
@@ -63,9 +60,10 @@ export class LayoutAnalyzer {
     const lastClosedPage = isLastBatch ? Infinity : pages.at(-1)!.pageNumber - MAX_PAGE_DISTANCE;
     const heldIndex = paragraphs.findIndex(({lastPageNumber}) => lastPageNumber > lastClosedPage);
     this.heldParagraphs = heldIndex < 0 ? [] : paragraphs.splice(heldIndex);
-    for (const group of groupConsecutive(paragraphs, (a, b) => a.pageNumber === b.pageNumber)) {
+    const context = {body, vocabulary: this.vocabulary, headingClassifier: this.headingClassifier};
+    for (const group of groupBy(paragraphs, ({pageNumber}) => pageNumber).values()) {
       await this.output.checkpoint();
-      group.forEach(paragraph => this.output.addBlock(this.createBlock(paragraph, body)));
+      createBlocks(group, context).forEach(block => this.output.addBlock(block));
     }
   }
 
@@ -73,17 +71,5 @@ export class LayoutAnalyzer {
     const lines = buildLines(separateColumns(removeNoteMarkers(removeLineNumbers(segments))));
     this.vocabulary.addPage(lines);
     return buildParagraphs(orderBoxes(buildBoxes(lines, body)), page, body);
-  }
-
-  private createBlock({lines, pageNumber}: Paragraph, body: BodyStyle): RawBlock {
-    const fullText = joinLines(lines, this.vocabulary);
-    const outlineEntries = this.outlineByPage.get(pageNumber) ?? [];
-    const headingLevel = findHeadingLevel(fullText, lines, body, outlineEntries);
-    const isListItem = headingLevel === undefined && startsWithListMarker(fullText);
-    // No font on the phone has a glyph for a private use character.
-    const text = (isListItem ? removeBullet(fullText) : fullText).replace(PRIVATE_USE_CHARS, '');
-    return headingLevel === undefined
-      ? {kind: isListItem ? 'listItem' : 'paragraph', text, pageNumber}
-      : {kind: 'heading', text, headingLevel, pageNumber};
   }
 }

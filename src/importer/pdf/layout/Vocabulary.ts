@@ -10,71 +10,95 @@ const MAX_WORD_LENGTH = 40;
 const MIN_COMPOUND_PART_LENGTH = 3;
 /** Hyphenated text breaks a word on far more lines than this. */
 const MAX_UNHYPHENATED_SHARE = 0.015;
-const MIN_SAMPLE_LINE_COUNT = 100;
+const MIN_SAMPLE_LINE_COUNT = 60;
+/** Shorter lines are rarely wrapped, so they say nothing about hyphenation. */
+const MIN_SAMPLE_LINE_LENGTH = 50;
 
 const CONJUNCTION = /^(?:and|or|und|oder|bzw|sowie)$/;
 const ENGLISH_COMPOUND_START = /^(?:self|well|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
-const ENGLISH_SUFFIX = /^(?:ish|less|ing|ed)/;
+const ENGLISH_PREFIX =
+  /^(?:.{1,3}|over|under|fore|with|there|where|here|some|every|counter|super)$/;
+const ENGLISH_SUFFIX =
+  /^(?:ish|less|ness|ing|ed|est|able|ward|ship|hood|like|wise|some|age|ally|ant)/;
+const ENGLISH_PARTICIPLE = /^[^aeiou]*[aeiou]+[^aeiou]+ed$/;
 
 /** What replaces a hyphen at the end of a line. */
 type HyphenReplacement = '' | '-' | '- ';
+
+function splitBrokenWord(text: string, nextText: string) {
+  const [, earlierPart, start] = LAST_WORD.exec(text.slice(-MAX_WORD_LENGTH).toLowerCase()) ?? [];
+  const [, end, laterPart] = FIRST_WORD.exec(nextText.toLowerCase()) ?? [];
+  return {start, end, hasOtherHyphen: earlierPart !== undefined || laterPart !== undefined};
+}
 
 /** The document's own words, which tell a hyphenated word from a compound in any language. */
 export class Vocabulary {
   private readonly words = new Set<string>();
   private readonly compoundStarts = new Set<string>();
   private readonly compoundEnds = new Set<string>();
-  private lineCount = 0;
-  private hyphenatedLineCount = 0;
+  private sampleLineCount = 0;
+  private brokenWordCount = 0;
+  private hasConfirmedHyphenation = false;
 
   addPage(lines: {text: string}[]): void {
-    const pageText = lines.map(line => line.text).join('\n');
-    let followsHyphen = false;
+    const pageText = lines
+      .map(({text}) => (text.endsWith(' -') ? `${text.slice(0, -2)}-` : text))
+      .join('\n');
+    let brokenStart = '';
     (pageText.toLowerCase().match(WORD) ?? []).forEach(word => {
-      const endsInHyphen = word.length > 1 && word.endsWith('-');
       // Neither part of a broken word is a word.
-      if (!endsInHyphen && !followsHyphen && !this.words.has(word)) {
+      if (brokenStart !== '') {
+        this.brokenWordCount++;
+        this.hasConfirmedHyphenation ||= this.words.has(brokenStart + word);
+        brokenStart = '';
+      } else if (!this.words.has(word)) {
+        brokenStart = word.endsWith('-') ? word.slice(0, -1) : '';
         this.addWord(word);
       }
-      this.hyphenatedLineCount += endsInHyphen ? 1 : 0;
-      followsHyphen = endsInHyphen;
     });
-    this.lineCount += lines.length;
+    this.sampleLineCount += lines.filter(line => line.text.length >= MIN_SAMPLE_LINE_LENGTH).length;
+  }
+
+  /** True if the dash in "per -", at a line end, is a hyphen that was drawn after a small gap. */
+  isDetachedHyphen(text: string, nextText: string): boolean {
+    const {start, end} = splitBrokenWord(`${text.slice(0, -2)}-`, nextText);
+    if (!start || !end || !startsLowerCase(nextText)) {
+      return false;
+    }
+    const isFragment = !this.words.has(start) || !this.words.has(end);
+    return this.words.has(start + end) || (this.hasConfirmedHyphenation && isFragment);
   }
 
   /** Decides on the hyphen that ends `text`, where `nextText` is the next line. */
   resolveHyphen(text: string, nextText: string): HyphenReplacement {
-    const [, earlierPart, start] = LAST_WORD.exec(text.slice(-MAX_WORD_LENGTH).toLowerCase()) ?? [];
-    const [, end, laterPart] = FIRST_WORD.exec(nextText.toLowerCase()) ?? [];
+    const {start, end, hasOtherHyphen} = splitBrokenWord(text, nextText);
     if (!start || !end || this.words.has(`${start}-${end}`)) {
       return '-';
     }
     if (this.words.has(start + end)) {
       return '';
     }
-    if (CONJUNCTION.test(end) && !laterPart && this.isWord(start)) {
+    if (CONJUNCTION.test(end) && !hasOtherHyphen && this.isWord(start)) {
       return '- ';
     }
     const startsCapitalizedWord = !startsLowerCase(nextText) && startsLowerCase(text.slice(-2));
-    const isInChain =
-      (earlierPart !== undefined || laterPart !== undefined) &&
-      this.words.has(start) &&
-      this.words.has(end);
+    const isInChain = hasOtherHyphen && this.words.has(start) && this.words.has(end);
     const isCompound = startsCapitalizedWord || isInChain || this.isLikelyCompound(start, end);
     return isCompound || this.isUnhyphenated() ? '-' : '';
   }
 
   private addWord(word: string): void {
-    this.words.add(word);
-    if (word.includes('-')) {
-      const parts = word.split('-');
-      parts.slice(1).forEach((end, index) => {
-        const start = parts[index]!;
-        this.words.add(`${start}-${end}`).add(start).add(end);
-        this.compoundStarts.add(start);
-        this.compoundEnds.add(end);
-      });
+    if (word.endsWith('-')) {
+      return;
     }
+    this.words.add(word);
+    const parts = word.split('-');
+    parts.slice(1).forEach((end, index) => {
+      const start = parts[index]!;
+      this.words.add(`${start}-${end}`).add(start).add(end);
+      this.compoundStarts.add(start);
+      this.compoundEnds.add(end);
+    });
   }
 
   private isWord(text: string): boolean {
@@ -82,8 +106,16 @@ export class Vocabulary {
   }
 
   private isLikelyCompound(start: string, end: string): boolean {
+    const isEnglish = this.words.has('the');
+    if (isEnglish && ENGLISH_SUFFIX.test(end)) {
+      return false;
+    }
     if (ENGLISH_COMPOUND_START.test(start)) {
-      return !ENGLISH_SUFFIX.test(end);
+      return true;
+    }
+    // English hyphenates an uncommon pair of words, where German writes it as one.
+    if (isEnglish && !ENGLISH_PREFIX.test(start) && this.isWord(start)) {
+      return this.isWord(end) || ENGLISH_PARTICIPLE.test(end);
     }
     const hasPrecedent = this.compoundStarts.has(start) || this.compoundEnds.has(end);
     return hasPrecedent && this.isWord(start) && this.isWord(end);
@@ -92,8 +124,9 @@ export class Vocabulary {
   /** A document that does not break words has a hyphen at a line end only in a compound. */
   private isUnhyphenated(): boolean {
     return (
-      this.lineCount >= MIN_SAMPLE_LINE_COUNT &&
-      this.hyphenatedLineCount <= MAX_UNHYPHENATED_SHARE * this.lineCount
+      !this.hasConfirmedHyphenation &&
+      this.sampleLineCount >= MIN_SAMPLE_LINE_COUNT &&
+      this.brokenWordCount <= MAX_UNHYPHENATED_SHARE * this.sampleLineCount
     );
   }
 }

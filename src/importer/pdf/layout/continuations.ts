@@ -1,6 +1,6 @@
-import {endsSentence, startsLowerCase} from '../../txt/line';
+import {startsLowerCase} from '../../txt/line';
 import {hasSameFontSize, type Line, type Paragraph} from './model';
-import {isCaption, startsWithListMarker} from './textPatterns';
+import {endsSentence, isCaption, startsWithListMarker} from './textPatterns';
 
 /** A full-page figure may lie between the two parts of a paragraph. */
 export const MAX_PAGE_DISTANCE = 2;

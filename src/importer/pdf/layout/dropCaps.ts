@@ -2,9 +2,12 @@ import type {Run} from './model';
 
 const INITIAL = /^[“"‘'«¿¡]?[A-ZÀ-ÞΑ-ΩА-Я]$/;
 const MIN_SIZE_RATIO = 1.7;
+const CAP_HEIGHT_EM = 0.7;
 const MAX_GAP_EM = 1.5;
-/** A first line that starts this far right of the second one starts with a space: "I had". */
+/** A first line that starts this far right of the second one starts with a space: "A man". */
 const MIN_SPACE_EM = 0.15;
+/** Browsers collapse the space after a drop cap. */
+const PRONOUN_AND_VERB = /I(?:am|was|ha(?:d|ve)|did|[cw]ould|sh(?:all|ould)|will|never|remember)\b/;
 /** More large initials than this on one page are a chart or a puzzle. */
 const MAX_INITIAL_COUNT = 20;
 
@@ -12,7 +15,7 @@ function isBeside(initial: Run, run: Run): boolean {
   return (
     initial.fontSize >= MIN_SIZE_RATIO * run.fontSize &&
     Math.abs(run.left - initial.right) <= MAX_GAP_EM * run.fontSize &&
-    run.baseline > initial.baseline - initial.fontSize &&
+    run.baseline > initial.baseline - CAP_HEIGHT_EM * initial.fontSize &&
     run.baseline < initial.baseline + run.fontSize / 2
   );
 }
@@ -26,7 +29,8 @@ function mergeDropCap(runs: Run[], initial: Run): Run[] {
   }
   const second = others.find(run => run.baseline > first.baseline + first.fontSize / 2);
   const hasSpace = second !== undefined && first.left - second.left > MIN_SPACE_EM * first.fontSize;
-  const text = initial.text + (hasSpace ? ' ' : '') + first.text;
+  const isWord = hasSpace || PRONOUN_AND_VERB.test(initial.text + first.text);
+  const text = initial.text + (isWord ? ' ' : '') + first.text;
   return runs
     .filter(run => run !== initial)
     .map(run => (run === first ? {...first, text, left: initial.left} : run));

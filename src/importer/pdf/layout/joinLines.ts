@@ -3,7 +3,7 @@ import type {Vocabulary} from './Vocabulary';
 
 /** A line can break after these without a space: an unspaced dash, and a slash in a path. */
 const UNSPACED_END = /[^ ][—–/]$/;
-const UNSPACED_DASH_START = /^—[^ ]/;
+const UNSPACED_DASH_START = /^—[^ ,.;]/;
 const URL_END = /(?:https?:|www\.)\S*$/;
 const URL_CONTINUATION = /^(?:\/|[a-z\d-]+[./]\w)/;
 const CJK_QUOTATION_MARKS = '“”‘’…—';
@@ -24,7 +24,10 @@ function isUnspacedBreak(text: string, nextText: string): boolean {
 }
 
 function appendLineEnd(text: string, nextText: string, vocabulary: Vocabulary): string {
-  if (text.endsWith('-') && !text.endsWith(' -')) {
+  if (text.endsWith(' -')) {
+    return vocabulary.isDetachedHyphen(text, nextText) ? text.slice(0, -2) : `${text} `;
+  }
+  if (text.endsWith('-')) {
     return URL_END.test(text) ? text : text.slice(0, -1) + vocabulary.resolveHyphen(text, nextText);
   }
   return isUnspacedBreak(text, nextText) ? text : `${text} `;

@@ -1,14 +1,14 @@
 import {groupConsecutive} from './collections';
 import type {Line, Segment} from './model';
 import {startsWithNoteLabel} from './noteMarkers';
-import {createSegment, followsOnLine} from './segments';
-import {hasLetter} from './textPatterns';
+import {followsOnLine} from './segments';
+import {hasLetter, startsWithListMarker} from './textPatterns';
 
 const MIN_CELL_GAP_EM = 1.4;
 /** Justification stretches all spaces of a line alike. */
 const MAX_JUSTIFIED_GAP_RATIO = 1.1;
 const MAX_JUSTIFIED_GAP_EM = 5;
-const CELL_SEPARATOR = ' | ';
+export const CELL_SEPARATOR = ' · ';
 const LEADER_SEPARATOR = ' … ';
 
 /** A list marker or a section number, which a tab may separate from its text. */
@@ -32,47 +32,49 @@ function isJustified(segments: Segment[], gapsEm: number[]): boolean {
   const maxGapEm = Math.min(MAX_JUSTIFIED_GAP_RATIO * Math.min(...gapsEm), MAX_JUSTIFIED_GAP_EM);
   return (
     gapsEm.every(gapEm => gapEm <= maxGapEm) &&
-    segments.every(segment => !segment.text.includes(' ')) &&
+    segments.every(
+      ({text}, index) => !text.includes(' ') || (index === 0 && startsWithListMarker(text)),
+    ) &&
     segments.some(segment => hasLetter(segment.text))
   );
 }
 
-/** Groups the segments of one line into table cells. A line of running text is one cell. */
-function groupCells(segments: Segment[]): Segment[][] {
+function isTableRow(segments: Segment[]): boolean {
   const gapsEm = segments
     .slice(1)
     .map((segment, index) => (segment.left - segments[index]!.right) / segment.fontSize);
-  const hasLabel = LABEL.test(segments[0]!.text);
-  const cells = groupConsecutive(
-    segments,
-    (_previous, _segment, _cell, index) => gapsEm[index - 1]! < MIN_CELL_GAP_EM,
+  const isLabelledText =
+    segments.length === 2 && LABEL.test(segments[0]!.text) && hasLetter(segments[1]!.text);
+  return (
+    gapsEm.some(gapEm => gapEm >= MIN_CELL_GAP_EM) &&
+    !isLabelledText &&
+    !isJustified(segments, gapsEm)
   );
-  const isLabelledText = hasLabel && cells.length === 2 && hasLetter(cells[1]![0]!.text);
-  return isLabelledText || isJustified(segments, gapsEm) ? [segments] : cells;
-}
-
-function joinCells(cells: Segment[][]): string {
-  return cells
-    .map(cell => cell.map(segment => removeLetterSpacing(segment.text)).join(' '))
-    .join(CELL_SEPARATOR);
 }
 
 function createLine(segments: Segment[]): Line {
-  const isSingle = segments.length === 1;
-  const whole = isSingle ? segments[0]! : createSegment(segments.flatMap(({runs}) => runs));
-  const hasLeader = PAGE_REFERENCE_END.test(whole.text) && DOT_LEADER.test(whole.text);
-  const cells = isSingle || hasLeader || whole.isMonospace ? [segments] : groupCells(segments);
-  const text = joinCells(cells);
+  const lastSegment = segments[segments.length - 1]!;
+  const mainSegment = segments.reduce((longest, segment) =>
+    segment.text.length > longest.text.length ? segment : longest,
+  );
+  const texts = segments.map(segment => removeLetterSpacing(segment.text));
+  const text = texts.join(' ');
+  const isMonospace = segments.every(segment => segment.isMonospace);
+  const hasLeader = PAGE_REFERENCE_END.test(text) && DOT_LEADER.test(text);
+  const isRow = segments.length > 1 && !isMonospace && isTableRow(segments);
+  const plainText = isRow ? texts.join(CELL_SEPARATOR) : text;
   return {
-    text: hasLeader ? text.replace(DOT_LEADER, LEADER_SEPARATOR) : text,
-    left: whole.left,
-    right: whole.right,
-    baseline: whole.baseline,
-    fontSize: whole.fontSize,
-    isBold: whole.isBold,
-    isMonospace: whole.isMonospace,
-    isTabular: hasLeader || cells.length > 1,
-    isNote: startsWithNoteLabel(whole),
+    text: hasLeader ? text.replace(DOT_LEADER, LEADER_SEPARATOR) : plainText,
+    left: segments[0]!.left,
+    right: lastSegment.right,
+    baseline: mainSegment.baseline,
+    fontSize: mainSegment.fontSize,
+    isBold:
+      segments.every(segment => segment.isBold || !hasLetter(segment.text)) && mainSegment.isBold,
+    isMonospace,
+    isTabular: hasLeader || isRow,
+    lastCellLeft: lastSegment.left,
+    isNote: startsWithNoteLabel(segments[0]!),
   };
 }
 

@@ -2,15 +2,15 @@ import {isWideChar} from '../../txt/line';
 import {overlapsHorizontally, type Line, type TextBox} from './model';
 import {continuesSentence} from './textPatterns';
 
-/** The width of a word is estimated from its length, so the test for a full line has slack. */
-const WORD_WIDTH_SLACK_EM = 1.2;
+/** The width of a word is estimated from its length, and a ragged edge from the longest line. */
+const WORD_WIDTH_SLACK_EM = 2;
 /** A CJK line may end early to keep punctuation off the start of the next. */
 const CJK_WORD_LENGTH = 2;
 const EDGE_TOLERANCE_EM = 0.1;
 const MIN_JUSTIFIED_LINE_COUNT = 3;
 const MIN_WRAPPED_WIDTH_EM = 8;
 
-export function endsAtSameEdge(first: Line, second: Line): boolean {
+function endsAtSameEdge(first: Line, second: Line): boolean {
   return Math.abs(first.right - second.right) <= EDGE_TOLERANCE_EM * first.fontSize;
 }
 

@@ -25,6 +25,7 @@ export interface Segment extends PositionedText {
 export interface Line extends PositionedText {
   /** A table row or an entry in a table of contents. */
   isTabular: boolean;
+  lastCellLeft: number;
   /** Starts with the raised label of a footnote. */
   isNote: boolean;
 }
@@ -36,6 +37,12 @@ export interface TextBox {
   right: number;
   top: number;
   bottom: number;
+}
+
+/** A bookmark of the PDF. */
+export interface OutlineEntry {
+  title: string;
+  level: number;
 }
 
 export interface Page<Content> {

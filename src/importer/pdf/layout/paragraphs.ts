@@ -1,14 +1,26 @@
-import {endsSentence, startsLowerCase} from '../../txt/line';
+import {startsLowerCase} from '../../txt/line';
 import {groupConsecutive} from './collections';
-import {endsAtSameEdge, findWrapEdges, isFullLine} from './measure';
+import {findWrapEdges, isFullLine} from './measure';
 import {hasSameFontSize, type BodyStyle, type Line, type Paragraph, type TextBox} from './model';
-import {continuesSentence, isCaption, startsWithBullet, startsWithListMarker} from './textPatterns';
+import {
+  continuesSentence,
+  endsSentence,
+  isCaption,
+  isPlainWords,
+  startsWithBullet,
+  startsWithListMarker,
+} from './textPatterns';
 
 const MIN_INDENT_EM = 0.6;
 /** Space between paragraphs, beyond the distance between the lines of one paragraph. */
 const MIN_PARAGRAPH_GAP_EM = 0.22;
+/** A superscript can push a line down by this much. */
+const MAX_SCRIPT_GAP_EM = 0.4;
 /** A line this full that stops inside a sentence was wrapped, as in a narrower quotation. */
 const MIN_WRAPPED_SHARE = 0.72;
+const MIN_WRAPPED_CHAR_COUNT = 45;
+/** A sentence that ends this close to the edge, at the foot of a column, may not end its paragraph. */
+const MAX_EDGE_DISTANCE_EM = 1.5;
 const MIN_DISPLAY_SIZE_RATIO = 1.15;
 const MAX_DISPLAY_LINE_SPACING = 1.6;
 const SECTION_NUMBER = /^\d+(?:\.\d+)*\.? /;
@@ -28,14 +40,25 @@ function isIndented(line: Line, reference: {left: number}): boolean {
   return line.left - reference.left > MIN_INDENT_EM * line.fontSize;
 }
 
+function isCode(line: Line, body: BodyStyle): boolean {
+  return line.isMonospace && !body.isMonospace && !isPlainWords(line.text);
+}
+
 function isNearlyFull(line: Line, {box, wrapEdge}: BoxContext): boolean {
   return line.right - box.left >= MIN_WRAPPED_SHARE * (wrapEdge - box.left);
+}
+
+/** True if `nextLine` is the wrapped rest of the last cell of the table row `line`. */
+function continuesLastCell(line: Line, nextLine: Line): boolean {
+  return (
+    Math.abs(nextLine.left - line.lastCellLeft) <= MIN_INDENT_EM * line.fontSize &&
+    !startsWithListMarker(nextLine.text)
+  );
 }
 
 function startsNewElement(line: Line, nextLine: Line): boolean {
   return (
     !hasSameFontSize(line, nextLine) ||
-    line.isTabular ||
     nextLine.isTabular ||
     nextLine.isNote ||
     startsWithBullet(nextLine.text)
@@ -53,9 +76,10 @@ function continuesTitle(line: Line, nextLine: Line, body: BodyStyle): boolean {
   );
 }
 
-function hasParagraphGap(lines: Line[], nextLine: Line, body: BodyStyle): boolean {
+/** Returns the space above `nextLine` beyond the usual distance between `lines`, in em. */
+function measureGap(lines: Line[], nextLine: Line, body: BodyStyle): number {
   const lineSpacing = lines.length > 1 ? getSpacing(lines[0]!, lines[1]!) : body.lineSpacing;
-  return getSpacing(lines[lines.length - 1]!, nextLine) > lineSpacing + MIN_PARAGRAPH_GAP_EM;
+  return getSpacing(lines[lines.length - 1]!, nextLine) - lineSpacing;
 }
 
 /** True if the left edge of `nextLine` marks it as the first line of a paragraph. */
@@ -63,7 +87,7 @@ function hasParagraphIndent(lines: Line[], nextLine: Line, {box}: BoxContext): b
   const line = lines[lines.length - 1]!;
   if (lines.length > 1) {
     // Also an outdent, which starts the next entry of a hanging list.
-    return isIndented(nextLine, line) || (isIndented(line, nextLine) && !followsDropCap(lines));
+    return isIndented(nextLine, line) || isIndented(line, nextLine);
   }
   if (startsWithListMarker(line.text) || isIndented(line, nextLine)) {
     return false;
@@ -71,47 +95,62 @@ function hasParagraphIndent(lines: Line[], nextLine: Line, {box}: BoxContext): b
   return endsSentence(line.text) && isIndented(nextLine, box);
 }
 
-/** The lines beside a drop cap are indented from the first line, which includes the initial. */
-function followsDropCap(lines: Line[]): boolean {
-  return isIndented(lines[1]!, lines[0]!) && !endsSentence(lines[lines.length - 1]!.text);
+/** True if the last of `lines` is full. Beside a figure or in a cell, the lines around it show that. */
+function endsInFullLine(lines: Line[], nextLine: Line, wrapEdge: number): boolean {
+  const line = lines[lines.length - 1]!;
+  const previousLine = lines[lines.length - 2];
+  if (previousLine) {
+    return isFullLine(line, nextLine, Math.min(wrapEdge, previousLine.right + line.fontSize));
+  }
+  const isNarrowText = continuesSentence(line.text, nextLine.text) && line.text.includes(' ');
+  return isFullLine(line, nextLine, isNarrowText ? Math.min(wrapEdge, nextLine.right) : wrapEdge);
+}
+
+/** A number or a dash can also start a wrapped line by chance. */
+function startsListItem(lines: Line[], nextLine: Line, isInsideSentence: boolean): boolean {
+  if (!startsWithListMarker(nextLine.text)) {
+    return false;
+  }
+  const isSibling = startsWithListMarker(lines[0]!.text) && !isIndented(nextLine, lines[0]!);
+  return isSibling || !isInsideSentence;
 }
 
 /** Decides whether `nextLine` continues the paragraph that consists of `lines`. */
 function continuesParagraph(lines: Line[], nextLine: Line, context: BoxContext): boolean {
   const {body, wrapEdge} = context;
   const line = lines[lines.length - 1]!;
-  if (startsNewElement(line, nextLine)) {
+  if ((isCode(lines[0]!, body) && nextLine.isMonospace) || startsNewElement(line, nextLine)) {
     return false;
   }
-  const isFull = isFullLine(line, nextLine, wrapEdge);
-  const isCode = line.isMonospace && nextLine.isMonospace && !body.isMonospace;
-  if (isCode && lines[0]!.isMonospace) {
-    return false;
+  const gapEm = measureGap(lines, nextLine, body);
+  const hasGap = gapEm > MIN_PARAGRAPH_GAP_EM;
+  if (line.isTabular) {
+    return !hasGap && continuesLastCell(line, nextLine);
   }
   const isOpen = !endsSentence(line.text);
-  if (startsWithListMarker(nextLine.text)) {
-    // A number or a dash can start a wrapped line by chance.
-    const isInList = startsWithListMarker(lines[0]!.text) && !isIndented(nextLine, lines[0]!);
-    if (isInList || !isOpen || !isFull) {
-      return false;
-    }
+  const isFull = endsInFullLine(lines, nextLine, wrapEdge);
+  if (startsListItem(lines, nextLine, isOpen && isFull)) {
+    return false;
   }
-  const isWrapped = isFull || isNearlyFull(line, context);
-  if (isOpen && startsLowerCase(nextLine.text) && (isWrapped || HYPHENATED_END.test(line.text))) {
-    return true;
+  if (isOpen && startsLowerCase(nextLine.text)) {
+    // An inline formula can push two lines of one sentence apart.
+    const isWrapped = isNearlyFull(line, context) || HYPHENATED_END.test(line.text);
+    const isLong = isFull || line.text.length >= MIN_WRAPPED_CHAR_COUNT;
+    return isWrapped || (isLong && !hasGap && line.isBold === nextLine.isBold);
   }
   if (continuesTitle(line, nextLine, body)) {
     return true;
   }
-  const endsBoldLine = line.isBold !== nextLine.isBold && !(isFull && isOpen);
-  if (endsBoldLine || hasParagraphGap(lines, nextLine, body)) {
-    return false;
+  if (isOpen && isFull) {
+    return gapEm <= MAX_SCRIPT_GAP_EM;
   }
-  if (hasParagraphIndent(lines, nextLine, context) || (!isOpen && isCaption(nextLine.text))) {
-    return false;
-  }
-  const isJustified = lines.length > 1 && endsAtSameEdge(lines[lines.length - 2]!, line);
-  return isFull || (isWrapped && (isJustified || continuesSentence(line.text, nextLine.text)));
+  return (
+    !hasGap &&
+    line.isBold === nextLine.isBold &&
+    !hasParagraphIndent(lines, nextLine, context) &&
+    !isCaption(nextLine.text) &&
+    (isFull || (isNearlyFull(line, context) && continuesSentence(line.text, nextLine.text)))
+  );
 }
 
 function hasOpenStart(lines: Line[], box: TextBox): boolean {
@@ -120,12 +159,12 @@ function hasOpenStart(lines: Line[], box: TextBox): boolean {
 }
 
 function hasOpenEnd(line: Line, context: BoxContext): boolean {
-  if (line.isTabular || (line.isMonospace && !context.body.isMonospace)) {
+  if (line.isTabular || isCode(line, context.body)) {
     return false;
   }
-  // The next word is on another page, so the line's own first word stands in for it.
+
   return endsSentence(line.text)
-    ? isFullLine(line, line, context.wrapEdge)
+    ? context.wrapEdge - line.right < MAX_EDGE_DISTANCE_EM * line.fontSize
     : isNearlyFull(line, context) || HYPHENATED_END.test(line.text);
 }
 

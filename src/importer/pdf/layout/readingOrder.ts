@@ -37,10 +37,10 @@ export function buildBoxes(lines: Line[], body: BodyStyle): TextBox[] {
   return groupConsecutive(lines, continuesBox).map(createBox);
 }
 
-/** True if `first` is directly above `second`, or directly to its left. */
+/** True if `first` starts above `second` in its column, or lies directly to its left. */
 function precedesBox(first: TextBox, second: TextBox): boolean {
   return overlapsHorizontally(first, second)
-    ? first.bottom <= second.top
+    ? first.top < second.top
     : first.left < second.left && first.top < second.bottom && second.top < first.bottom;
 }
 

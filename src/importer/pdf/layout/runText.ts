@@ -2,8 +2,16 @@ import {formatSubscript, formatSuperscript} from '../../inline/superscript';
 import {groupConsecutive} from './collections';
 import type {PositionedText, Run} from './model';
 import {joinOverprinted, overprintsRun} from './overprint';
+import {
+  hasRightToLeftText,
+  isRightToLeft,
+  restoreBrackets,
+  toLogicalOrder,
+} from './writingDirection';
 
 const MIN_SPACE_EM = 0.15;
+/** Wider than the italic correction between a variable and its exponent. */
+const MIN_SPACE_BEFORE_SCRIPT_EM = 0.22;
 const MAX_SCRIPT_SIZE_RATIO = 0.9;
 const MIN_SUPERSCRIPT_SHIFT_EM = 0.18;
 const MIN_SUBSCRIPT_SHIFT_EM = 0.08;
@@ -40,6 +48,10 @@ function concatenateRuns(runs: Run[]): string {
 
 /** Returns the text of `runs`, with those above and below the baseline of `line` as scripts. */
 export function joinRuns(runs: Run[], line: PositionedText): string {
+  if (runs.some(hasRightToLeftText) && isRightToLeft(runs)) {
+    const parts = runs.flatMap((run, index) => [getSeparator(runs[index - 1], run), run.text]);
+    return restoreBrackets(toLogicalOrder(parts).join(''));
+  }
   if (runs.length === 1) {
     return runs[0]!.text;
   }
@@ -48,12 +60,15 @@ export function joinRuns(runs: Run[], line: PositionedText): string {
     (previous, run) => getScript(previous, line) === getScript(run, line),
   );
   return groups.reduce((text, group, index) => {
-    const script = getScript(group[0]!, line);
-    const prefix = text + getSeparator(groups[index - 1]?.at(-1), group[0]!);
+    const firstRun = group[0]!;
+    const previous = groups[index - 1]?.at(-1);
+    const script = getScript(firstRun, line);
     const groupText = concatenateRuns(group);
     if (script === 'normal') {
-      return prefix + groupText;
+      return text + getSeparator(previous, firstRun) + groupText;
     }
-    return prefix + (script === 'superscript' ? formatSuperscript : formatSubscript)(groupText);
+    const gapEm = previous ? (firstRun.left - previous.right) / line.fontSize : 0;
+    const formatScript = script === 'superscript' ? formatSuperscript : formatSubscript;
+    return text + (gapEm > MIN_SPACE_BEFORE_SCRIPT_EM ? ' ' : '') + formatScript(groupText);
   }, '');
 }

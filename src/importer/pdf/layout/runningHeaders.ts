@@ -1,5 +1,5 @@
 import {groupBy, groupConsecutive} from './collections';
-import type {BodyStyle, Page, Segment} from './model';
+import {hasSameFontSize, type BodyStyle, type Page, type Segment} from './model';
 import {startsWithNoteLabel} from './noteMarkers';
 
 /** The share of the page height, at the top and at the bottom, in which headers and footers lie. */
@@ -9,43 +9,34 @@ const MAX_ROW_COUNT = 3;
 const MIN_SEPARATION_RATIO = 1.25;
 const MAX_SEPARATION_EM = 1.8;
 /** Larger text at the top of each page is a slide title or a chapter title. */
-const MAX_SIZE_RATIO = 1.15;
+const MAX_SIZE_RATIO = 1.25;
+const MAX_VARYING_SIZE_RATIO = 1.03;
 const MAX_BASELINE_DRIFT = 2;
 /** Left and right pages have different headers. */
 const MAX_PAGE_DISTANCE = 2;
-const MIN_REPEATED_SHARE = 0.5;
+/** The share of the rows at one height, and of all pages, that must repeat to make it a header's. */
+const MIN_REPEATED_ROW_SHARE = 0.5;
+const MIN_REPEATED_PAGE_SHARE = 0.35;
 
 const PAGE_NUMBER =
   /^(?:(?:page|p[aáà]g(?:ina|\.)|seite|[ps]\.|第) ?)?[-–—[( ]*(?:\d{1,3}|[ivx]{1,6})(?: ?(?:\/|of|de|von|sur|di) ?\d{1,4})?[-–—\]) 页頁]*$/i;
-const NUMBERS = /\d+/g;
+const OUTER_NUMBERS = /^\d+\b|\b\d+(?=\W*$| ?(?:\/|of|de|von|sur|di) ?\d)/g;
 
 interface MarginRow {
   segments: Segment[];
+  text: string;
   pageNumber: number;
   /** Negative at the bottom, where it is measured from the bottom edge. */
   offset: number;
-  /** What another page's row may have in common with it: its text, or its page numbering. */
-  signatures: string[];
-  isPageNumber: boolean;
+  /** Each possible printed page number, minus `pageNumber`. The true one is constant. */
+  numberingOffsets: number[];
+  isOutermost: boolean;
+  isLargerThanBody: boolean;
   /** False if the page has nothing but such rows, in which case they may be its content. */
   hasBody: boolean;
 }
 
-function createMarginRow(segments: Segment[], page: Page<Segment>, hasBody: boolean): MarginRow {
-  const text = segments.map(segment => segment.text).join(' ');
-  const numbers = text.match(NUMBERS) ?? [];
-  const baseline = segments[0]!.baseline;
-  return {
-    segments,
-    pageNumber: page.pageNumber,
-    offset: baseline < page.height / 2 ? baseline : baseline - page.height,
-    signatures: [text, ...numbers.map(number => `#${Number(number) - page.pageNumber}`)],
-    isPageNumber: PAGE_NUMBER.test(text),
-    hasBody,
-  };
-}
-
-/** Returns the leading `rows` that lie in the margin and are set apart from the rest. */
+/** Returns the leading `rows` that lie in the margin and differ from the rest by space or size. */
 function takeMarginRows(
   rows: Segment[][],
   isInMargin: (segment: Segment) => boolean,
@@ -59,8 +50,12 @@ function takeMarginRows(
     if (!segment || !isInMargin(segment) || startsWithNoteLabel(segment)) {
       break;
     }
-    const nextBaseline = rows[index + 1]?.[0]?.baseline ?? Infinity;
-    if (Math.abs(nextBaseline - segment.baseline) >= minSeparation) {
+    const next = rows[index + 1]?.[0];
+    if (
+      !next ||
+      Math.abs(next.baseline - segment.baseline) >= minSeparation ||
+      (!hasSameFontSize(next, segment) && !hasSameFontSize(body, segment))
+    ) {
       rowCount = index + 1;
     }
   }
@@ -79,31 +74,52 @@ function findMarginRows(page: Page<Segment>, body: BodyStyle): MarginRow[] {
     segment => segment.baseline > page.height - margin || PAGE_NUMBER.test(segment.text),
     body,
   );
-  const hasBody = topRows.length + bottomRows.length < rows.length;
-  return [...topRows, ...bottomRows]
-    .filter(row => row.every(segment => segment.fontSize <= MAX_SIZE_RATIO * body.fontSize))
-    .map(row => createMarginRow(row, page, hasBody))
-    .map(row => ({
-      ...row,
-      isPageNumber: row.isPageNumber && (row.segments === rows[0] || row.segments === rows.at(-1)),
-    }));
+  return [...topRows, ...bottomRows].flatMap(segments => {
+    const {baseline} = segments[0]!;
+    const sizeRatio = Math.max(...segments.map(({fontSize}) => fontSize)) / body.fontSize;
+    const row = {
+      segments,
+      text: segments.map(({text}) => text).join(' '),
+      pageNumber: page.pageNumber,
+      offset: baseline < page.height / 2 ? baseline : baseline - page.height,
+      numberingOffsets: segments
+        .flatMap(({text}) => text.match(OUTER_NUMBERS) ?? [])
+        .map(number => Number(number) - page.pageNumber),
+      isOutermost: segments === rows[0] || segments === rows.at(-1),
+      isLargerThanBody: sizeRatio > MAX_VARYING_SIZE_RATIO,
+      hasBody: topRows.length + bottomRows.length < rows.length,
+    };
+    return sizeRatio <= MAX_SIZE_RATIO ? [row] : [];
+  });
+}
+
+function continuesNumbering(row: MarginRow, other: MarginRow): boolean {
+  return row.numberingOffsets.some(offset => other.numberingOffsets.includes(offset));
 }
 
 /** Returns those of `rows`, all at one height, that are running headers or page numbers. */
-function selectRunningRows(rows: MarginRow[]): MarginRow[] {
-  const rowsByPage = groupBy(rows, row => row.pageNumber);
-  const isRepeated = (row: MarginRow) => {
-    for (let distance = -MAX_PAGE_DISTANCE; distance <= MAX_PAGE_DISTANCE; distance++) {
-      const other = distance === 0 ? undefined : rowsByPage.get(row.pageNumber + distance)?.[0];
-      if (other?.signatures.some(signature => row.signatures.includes(signature))) {
-        return row.hasBody || other.hasBody;
-      }
+function selectRunningRows(rows: MarginRow[], pageCount: number): MarginRow[] {
+  const minPageCount = MIN_REPEATED_PAGE_SHARE * pageCount;
+  const rowsByText = groupBy(rows, row => row.text);
+  const repeatsOther = (row: MarginRow, other: MarginRow) =>
+    other !== row &&
+    Math.abs(other.pageNumber - row.pageNumber) <= MAX_PAGE_DISTANCE &&
+    (row.hasBody || other.hasBody) &&
+    // Consecutive slides may share a title, but most slides do not.
+    (row.text === other.text
+      ? !row.isLargerThanBody || rowsByText.get(row.text)!.length > pageCount / 2
+      : continuesNumbering(row, other));
+  const repeatedRows = new Set(rows.filter(row => rows.some(other => repeatsOther(row, other))));
+  const isMostlyRepeated = repeatedRows.size >= MIN_REPEATED_ROW_SHARE * rows.length;
+  const isHeaderPosition = isMostlyRepeated && repeatedRows.size >= minPageCount;
+  return rows.filter(row => {
+    if (repeatedRows.has(row) && (isHeaderPosition || (isMostlyRepeated && row.isOutermost))) {
+      return true;
     }
-    return false;
-  };
-  // A header that names the current section may occur once, but at the height of the others.
-  const isRunningPosition = rows.filter(isRepeated).length >= MIN_REPEATED_SHARE * rows.length;
-  return isRunningPosition ? rows : rows.filter(row => row.isPageNumber);
+    // A header that names the current section may occur once, but at the height of the others.
+    const isSectionHeader = isHeaderPosition && !row.isLargerThanBody;
+    return row.isOutermost && (isSectionHeader || PAGE_NUMBER.test(row.text));
+  });
 }
 
 /** Returns the segments of `pages` that are running headers, footers, page numbers or stamps. */
@@ -114,12 +130,12 @@ export function findRunningHeaders(pages: Page<Segment>[], body: BodyStyle): Set
   const runningRows = groupConsecutive(
     rows,
     (_previous, row, group) => row.offset - group[0]!.offset <= MAX_BASELINE_DRIFT,
-  ).flatMap(selectRunningRows);
+  ).flatMap(group => selectRunningRows(group, pages.length));
   const sidewaysGroups = groupBy(
     pages.flatMap(page => page.sidewaysContent.flat()),
     segment => `${Math.round(segment.baseline)} ${segment.text}`,
   );
-  const minStampCount = Math.max(2, MIN_REPEATED_SHARE * pages.length);
+  const minStampCount = Math.max(2, MIN_REPEATED_PAGE_SHARE * pages.length);
   const stamps = [...sidewaysGroups.values()].filter(group => group.length >= minStampCount);
   return new Set([...runningRows.flatMap(row => row.segments), ...stamps.flat()]);
 }

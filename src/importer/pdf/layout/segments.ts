@@ -1,8 +1,9 @@
 import {addCount, findMostFrequent, groupBy, groupConsecutive} from './collections';
 import {mergeDropCaps} from './dropCaps';
-import type {PositionedText, Run, Segment} from './model';
+import type {Page, PositionedText, Run, Segment} from './model';
 import {removeCopies} from './overprint';
 import {joinRuns} from './runText';
+import {isRightToLeft, isStackedVertically, mirrorText, turnStackedRun} from './writingDirection';
 
 /** Wider than an ordinary word space, and narrower than a gutter between columns. */
 const MAX_RUN_GAP_EM = 0.8;
@@ -10,6 +11,9 @@ const MAX_RUN_GAP_EM = 0.8;
 const MAX_BASELINE_SHIFT_EM = 0.65;
 /** Text may start left of the end of the text before it, as a denominator does. */
 const MAX_BACKTRACK_EM = 1;
+const LARGE_OPERATOR = /^[∑∏∐∫∮⋃⋂⋀⋁⨁⨂√]$/;
+const MAX_OPERATOR_SHIFT_EM = 1.8;
+const MAX_LIMIT_RUN_COUNT = 8;
 const MAX_ABUTTING_GAP_EM = 0.5;
 /** Smaller text beside the largest is a script or a small capital, unless there is far more of it. */
 const MIN_MAIN_SIZE_SHARE = 0.25;
@@ -23,10 +27,23 @@ export function followsOnLine(previous: PositionedText, next: PositionedText): b
   );
 }
 
+/** TeX sets a sum or an integral sign above the baseline, and its limits above and below that. */
+function isOperatorPart(run: Run, group: Run[]): boolean {
+  const firstRun = group[0]!;
+  const isLimit =
+    run.fontSize < firstRun.fontSize &&
+    group.slice(-MAX_LIMIT_RUN_COUNT).some(({text}) => LARGE_OPERATOR.test(text));
+  return (
+    Math.abs(run.baseline - firstRun.baseline) <= MAX_OPERATOR_SHIFT_EM * firstRun.fontSize &&
+    run.left > firstRun.left + firstRun.fontSize &&
+    (isLimit || LARGE_OPERATOR.test(run.text))
+  );
+}
+
 function continuesSegment(previous: Run, run: Run, group: Run[]): boolean {
   return (
     run.left - previous.right <= MAX_RUN_GAP_EM * Math.max(previous.fontSize, run.fontSize) &&
-    (followsOnLine(previous, run) || followsOnLine(group[0]!, run))
+    (followsOnLine(previous, run) || followsOnLine(group[0]!, run) || isOperatorPart(run, group))
   );
 }
 
@@ -89,7 +106,22 @@ function mergeAbuttingSegments(segments: Segment[]): Segment[] {
     : [...new Set(segments.map(segment => mergedByPart.get(segment) ?? segment))];
 }
 
-export function buildSegments(runs: Run[]): Segment[] {
+function buildSegments(runs: Run[]): Segment[] {
   const runGroups = groupConsecutive(mergeDropCaps(removeCopies(runs)), continuesSegment);
   return mergeAbuttingSegments(runGroups.map(createSegment));
+}
+
+/** Groups the runs of `page` into segments, positioned as if they read from left to right. */
+export function segmentPage(page: Page<Run>): Page<Segment> {
+  const {width, height} = page;
+  const sidewaysContent = page.sidewaysContent.map(buildSegments);
+  if (isStackedVertically(page.content)) {
+    const content = buildSegments(page.content.map(run => turnStackedRun(run, width)));
+    return {...page, width: height, height: width, content, sidewaysContent};
+  }
+  const segments = buildSegments(page.content);
+  const content = isRightToLeft(segments)
+    ? segments.map(segment => mirrorText(segment, width))
+    : segments;
+  return {...page, content, sidewaysContent};
 }

@@ -1,4 +1,4 @@
-import {endsSentence, isWideChar, startsLowerCase} from '../../txt/line';
+import {endsSentence as endsInStop, isWideChar, startsLowerCase} from '../../txt/line';
 
 /** Word processors take their bullets from symbol fonts, in the private use area. */
 const BULLET = /^[•◦▪▫‣⁃●○■□◆◇❖►▶▸➢➤✓✔·∙\uf000-\uf0ff] ?/;
@@ -10,8 +10,22 @@ const CAPTION_LABEL =
   /^(?:fig(?:ur[ea]|\.)|tab(?:le(?:au)?|ell[ea]|la|\.)|taula|abb(?:ildung|\.)|listing|algorithm|exhibit|plate|[图圖表]) ?[\dIVX]+(?:[.–-]\d+)*(?:[.:：]| [A-Z:–—\u4e00-\u9fff]|$)/i;
 const LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ῼ\u3040-\ud7af]/;
 const CASELESS_LETTER = /^[\u05d0-\u1cff\uac00-\ud7af]/;
+const FOUR_WORDS = /(?:[a-z]+,? ){3}[a-z]/;
+const CODE_SYMBOL = /[={}<>_$#|\\]|\w\(|\/[/*] |[;:]$/;
+const SPACES = / /g;
+const MAX_SENTENCE_END_LENGTH = 6;
 /** The share of lines that start inside a sentence, above which the lines are running text. */
 const MIN_PROSE_SHARE = 0.4;
+
+/** Unlike in plain text, a thin space may precede a closing quotation mark. */
+export function endsSentence(text: string): boolean {
+  return endsInStop(text.slice(-MAX_SENTENCE_END_LENGTH).replace(SPACES, ''));
+}
+
+/** True for a line in a monospace font that is typewritten text rather than code. */
+export function isPlainWords(text: string): boolean {
+  return FOUR_WORDS.test(text) && !CODE_SYMBOL.test(text);
+}
 
 export function startsWithBullet(text: string): boolean {
   return BULLET.test(text);

@@ -1,7 +1,7 @@
 import type {PDFDocumentProxy} from 'pdfjs-dist';
 
 import {groupBy} from '../layout/collections';
-import type {OutlineEntry} from '../layout/headings';
+import type {OutlineEntry} from '../layout/model';
 
 interface OutlineNode {
   title: string;

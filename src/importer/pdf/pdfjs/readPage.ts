@@ -64,12 +64,18 @@ function getQuarterTurns({transform}: TextItem, font: Font): number | undefined 
     : undefined;
 }
 
-function createRun(item: TextItem, font: Font, frame: Frame, followsSpace: boolean): Run {
+function createRun(
+  item: TextItem,
+  text: string,
+  font: Font,
+  frame: Frame,
+  followsSpace: boolean,
+): Run {
   const {transform} = item;
   const {x, y} = frame.direction;
   const left = transform[4] * x + transform[5] * y - frame.left;
   return {
-    text: repairCharacters(item.str.trim()),
+    text,
     left,
     right: left + (font.isVertical ? item.height : item.width),
     baseline: transform[4] * y - transform[5] * x - frame.top,
@@ -103,14 +109,15 @@ export async function readPage(
   let followsSpace = false;
 
   function addItem(item: TextItem): void {
-    if (item.str.trim() === '') {
+    const text = repairCharacters(item.str).trim();
+    if (text === '') {
       followsSpace = item.str !== '';
       return;
     }
     const font = fonts.get(item.fontName) ?? UNKNOWN_FONT;
     const frame = frames[getQuarterTurns(item, font) ?? -1];
     if (frame) {
-      frame.runs.push(createRun(item, font, frame, followsSpace || item.str.startsWith(' ')));
+      frame.runs.push(createRun(item, text, font, frame, followsSpace || item.str.startsWith(' ')));
       addCount(charCountByFrame, frame, item.str.length);
     }
     followsSpace = false;
