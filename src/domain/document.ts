@@ -33,8 +33,10 @@ export interface Document {
   notices: ImportNotices;
   /** SHA-256 of the imported file, for duplicate detection. Null for typed text. */
   sourceHash: string | null;
-  /** Names the current blocks and source copy. An edit increments it. */
-  revision: number;
+  /** The source copy's name in the `sources` directory. */
+  sourceFileName: string;
+  /** Identifies the current blocks. An edit or a rebuild replaces it. */
+  revision: string;
 }
 
 /** A block before it belongs to a stored document. */

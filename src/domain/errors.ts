@@ -28,3 +28,11 @@ export class CancelledError extends Error {
     this.name = 'CancelledError';
   }
 }
+
+/** A stored record is missing or does not match its schema. */
+export class UnreadableRecordError extends Error {
+  constructor(key: string) {
+    super(`Stored record is missing or invalid: key=${key}`);
+    this.name = 'UnreadableRecordError';
+  }
+}

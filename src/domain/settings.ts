@@ -38,7 +38,7 @@ export const SETTING_RANGES = {
   rsvpWpm: {min: 100, max: 1000, step: 25},
 } as const satisfies Record<string, SettingRange>;
 
-export const DEFAULT_READING_SETTINGS: ReadingSettings = {
+export const DEFAULT_APPEARANCE: Omit<ReadingSettings, 'rsvpWpm'> = {
   fontSize: 18,
   lineSpacing: 1.5,
   letterSpacing: 0,
@@ -46,8 +46,9 @@ export const DEFAULT_READING_SETTINGS: ReadingSettings = {
   theme: 'paper',
   dyslexiaFont: false,
   lineFocus: false,
-  rsvpWpm: 300,
 };
+
+export const DEFAULT_READING_SETTINGS: ReadingSettings = {...DEFAULT_APPEARANCE, rsvpWpm: 300};
 
 export const DEFAULT_APP_SETTINGS: AppSettings = {
   language: 'auto',
@@ -55,3 +56,13 @@ export const DEFAULT_APP_SETTINGS: AppSettings = {
   entitlementCheckedAt: null,
   lastInterstitialAt: null,
 };
+
+export function getStepIndex({min, step}: SettingRange, value: number): number {
+  return Math.round((value - min) / step);
+}
+
+/** Clamps to `range`, and rounds to two decimals to remove floating-point error. */
+export function getStepValue({min, max, step}: SettingRange, stepIndex: number): number {
+  const value = Math.round((min + stepIndex * step) * 100) / 100;
+  return Math.max(min, Math.min(max, value));
+}

@@ -1,0 +1,6 @@
+/** The editor's unsaved text. `documentId` names an existing document or the one to create. */
+export interface Draft {
+  documentId: string;
+  title: string;
+  body: string;
+}

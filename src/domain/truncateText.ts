@@ -1,0 +1,8 @@
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
+/** Cuts `text` to at most `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+}
