@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useStyles} from '../../design-system/useTheme';
+import {DEFAULT_APPEARANCE} from '../../domain/settings';
+import {useFormatters} from '../../i18n/useFormatters';
+import {useSettings} from '../../store/AppContext';
+import {BionicText} from '../BionicText';
+import {BottomSheet} from '../BottomSheet';
+import {Button} from '../Button';
+import {useReadingTextStyle} from '../hooks/useReadingTextStyle';
+import {createAppearanceStyles} from './appearanceStyles';
+import {SettingSlider} from './SettingSlider';
+import {SettingSwitch} from './SettingSwitch';
+import {ThemeSelector} from './ThemeSelector';
+
+/** The height is fixed, so that a slider stays under the finger while the text grows. */
+function AppearancePreview() {
+  const {t} = useTranslation();
+  const styles = useStyles(createAppearanceStyles);
+  const textStyle = useReadingTextStyle();
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      tabIndex={0}
+      style={styles.preview}
+      contentContainerStyle={styles.previewContent}>
+      <BionicText testID="appearance-preview" text={t('appearance.preview')} style={textStyle} />
+    </ScrollView>
+  );
+}
+
+export function AppearanceSheet({isOpen, onClose}: {isOpen: boolean; onClose(): void}) {
+  const {t} = useTranslation();
+  const {formatNumber, formatPercentage} = useFormatters();
+  const styles = useStyles(createAppearanceStyles);
+  const updateSettings = useSettings(state => state.updateSettings);
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('appearance.title')}
+      headerAction={
+        <Button
+          variant="text"
+          isCompact
+          label={t('appearance.reset')}
+          onPress={() => updateSettings(DEFAULT_APPEARANCE)}
+        />
+      }>
+      <View style={styles.content}>
+        <AppearancePreview />
+        <ThemeSelector />
+        <SettingSlider name="bionicIntensity" formatValue={formatPercentage} />
+        <SettingSlider
+          name="fontSize"
+          formatValue={value => t('appearance.points', {value: formatNumber(value)})}
+        />
+        <SettingSlider name="lineSpacing" formatValue={formatNumber} />
+        <SettingSlider
+          name="letterSpacing"
+          formatValue={value => t('appearance.em', {value: formatNumber(value)})}
+        />
+      </View>
+      <SettingSwitch name="dyslexiaFont" />
+      <SettingSwitch name="lineFocus" description={t('appearance.lineFocusHint')} />
+    </BottomSheet>
+  );
+}
