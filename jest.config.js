@@ -5,7 +5,7 @@ const sharedConfig = {
   // Many dependencies publish only ES modules or untranspiled React Native source.
   transformIgnorePatterns: [
     '/generated/',
-    'node_modules/(?!(@?react-native|@react-navigation|@legendapp|@dr.pogodin|@sayem314|@exodus|@formatjs|pdfjs-dist|marked|htmlparser2|dom|entities|uuid|immer|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@legendapp|@dr.pogodin|@sayem314|@exodus|pdfjs-dist|marked|htmlparser2|dom|entities|uuid|immer|standard-navigation))',
   ],
   transform: {
     '\\.(js|mjs|ts|tsx)$': 'babel-jest',
@@ -21,6 +21,9 @@ module.exports = {
       ...sharedConfig,
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupAppTests.tsx'],
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}', `!${LOGIC_TESTS}`],
     },
   ],

@@ -1,0 +1,5 @@
+import type {Services} from '../../src/service/services';
+
+export function createPreviewExportServices() {
+  return {} as Pick<Services, 'pdfRenderer' | 'outgoingShare'>;
+}
