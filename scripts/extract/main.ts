@@ -14,7 +14,7 @@ type Extractor = typeof extractFile;
 /** Each file gets its own VM process, so a crash loses one result only. */
 async function createHermesExtractor(): Promise<Extractor> {
   const bytecode = await compileEntry(path.join(__dirname, 'hermesEntry.ts'));
-  return async (args, bytes) => (await runTask<Extraction>(bytecode, args, bytes)).result;
+  return (args, bytes) => runTask<Extraction>({bytecode, args, bytes});
 }
 
 async function extractPath(extractor: Extractor, filePath: string): Promise<Extraction> {

@@ -7,11 +7,12 @@ export interface Bundle {
   sources: Map<string, Buffer>;
 }
 
-/**
- * Bundles `entryPath` with the app's Metro configuration in production mode. The `default` Babel
- * profile compiles classes, which the command-line VM lacks.
- */
-export async function bundleEntry(entryPath: string, projectDirectory: string): Promise<Bundle> {
+/** Bundles `entryPath` with the app's Metro configuration in production mode. */
+export async function bundleEntry(
+  entryPath: string,
+  projectDirectory: string,
+  babelProfile: 'default' | 'hermes-stable',
+): Promise<Bundle> {
   const sources = new Map<string, Buffer>();
   const isOutsideProject = path.relative(projectDirectory, entryPath).startsWith('..');
   const config = mergeConfig(await loadConfig({cwd: projectDirectory}), {
@@ -32,7 +33,7 @@ export async function bundleEntry(entryPath: string, projectDirectory: string): 
     platform: 'android',
     dev: false,
     minify: false,
-    unstable_transformProfile: 'default',
+    unstable_transformProfile: babelProfile,
   });
   return {code, sources};
 }

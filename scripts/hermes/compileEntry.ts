@@ -1,12 +1,10 @@
-import {execFile} from 'node:child_process';
 import {createHash, randomUUID} from 'node:crypto';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {promisify} from 'node:util';
 import {deserialize, serialize} from 'node:v8';
 import {HERMESC_PATH} from './binaries';
-import {withTemporaryDirectory} from './temporaryDirectory';
+import {compileScript} from './compileScript';
 import {createUnicodeRangesScript} from './unicodeRanges';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -41,28 +39,21 @@ function listToolPaths(): string[] {
   ];
 }
 
-function compileScript(code: string): Promise<Buffer> {
-  return withTemporaryDirectory(async directory => {
-    const scriptPath = path.join(directory, 'bundle.js');
-    const bytecodePath = path.join(directory, 'bundle.hbc');
-    await writeFile(scriptPath, code);
-    const args = ['-O', '-w', '-emit-binary', '-out', bytecodePath, scriptPath];
-    await promisify(execFile)(HERMESC_PATH, args);
-    return readFile(bytecodePath);
-  });
-}
-
 async function createCacheRecord(entryPath: string): Promise<CacheRecord> {
   // Metro takes about a second to load, which a cache hit avoids.
   const {bundleEntry} = require('./bundleEntry') as typeof import('./bundleEntry');
   const fileHashes = new Map(
     listToolPaths().map(toolPath => [toolPath, computeFileHash(toolPath)]),
   );
-  const {code, sources} = await bundleEntry(entryPath, PROJECT_DIRECTORY);
+  // The `default` profile compiles classes, which the command-line VM lacks.
+  const {code, sources} = await bundleEntry(entryPath, PROJECT_DIRECTORY, 'default');
   for (const [sourcePath, source] of sources) {
     fileHashes.set(sourcePath, computeHash(source));
   }
-  return {fileHashes, bytecode: await compileScript(createUnicodeRangesScript() + code)};
+  return {
+    fileHashes,
+    bytecode: await compileScript(HERMESC_PATH, createUnicodeRangesScript() + code),
+  };
 }
 
 /** Returns the Hermes bytecode of `entryPath`, from the cache if no file behind it has changed. */

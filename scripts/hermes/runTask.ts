@@ -8,22 +8,19 @@ import {withTemporaryDirectory} from './temporaryDirectory';
 const TIMEOUT_MS = 10 * 60 * 1000;
 const MAX_OUTPUT_BYTE_COUNT = 2 ** 29;
 
-export interface TaskRun<Result> {
-  result: Result;
-  /** The VM's own diagnostics, such as the output of `-gc-print-stats`. */
-  stderr: string;
+/** The bytecode of an entry that calls `serveTask`, and the input of its task. */
+export interface TaskInvocation {
+  bytecode: Uint8Array;
+  args: unknown;
+  bytes?: Uint8Array;
 }
 
-/**
- * Runs `bytecode`, whose entry calls `serveTask`, in a new VM process, and forwards its log output
- * to standard error. The VM has no file API, so `args` and `bytes` are appended to the bytecode.
- */
-export function runTask<Result>(
-  bytecode: Uint8Array,
-  args: unknown,
-  bytes: Uint8Array = new Uint8Array(),
-  vmFlags: string[] = [],
-): Promise<TaskRun<Result>> {
+/** The VM has no file API, so the input is appended to the bytecode. */
+function runVm(
+  {bytecode, args, bytes = new Uint8Array()}: TaskInvocation,
+  command: string,
+  commandArgs: string[],
+): Promise<{resultJson: string; stderr: string}> {
   return withTemporaryDirectory(async directory => {
     const programPath = path.join(directory, 'task.hbc');
     const encodedArgs = encodeURIComponent(JSON.stringify(args));
@@ -34,8 +31,8 @@ export function runTask<Result>(
       bytes,
     ]);
     const {stdout, stderr, error, status, signal} = spawnSync(
-      HERMES_PATH,
-      ['-Xmicrotask-queue', ...vmFlags, programPath],
+      command,
+      [...commandArgs, '-Xmicrotask-queue', programPath],
       {encoding: 'utf8', maxBuffer: MAX_OUTPUT_BYTE_COUNT, timeout: TIMEOUT_MS},
     );
     if (error) {
@@ -45,8 +42,28 @@ export function runTask<Result>(
     const resultLine = lines.find(line => line.startsWith(RESULT_PREFIX));
     lines.filter(line => line !== resultLine).forEach(line => console.error(line));
     if (!resultLine) {
-      throw new Error(`Hermes gave no result (status ${status}, signal ${signal})\n${stderr}`);
+      throw new Error(
+        `Hermes gave no result (status ${status}, signal ${signal}) ${stderr}`.trim(),
+      );
     }
-    return {result: JSON.parse(resultLine.slice(RESULT_PREFIX.length)) as Result, stderr};
+    return {resultJson: resultLine.slice(RESULT_PREFIX.length), stderr};
   });
+}
+
+/** Runs a task in a new VM process, and forwards its log output to standard error. */
+export async function runTask<Result>(invocation: TaskInvocation): Promise<Result> {
+  const {resultJson} = await runVm(invocation, HERMES_PATH, []);
+  return JSON.parse(resultJson) as Result;
+}
+
+/** Runs a task like `runTask`, and returns the peak resident size of the VM in bytes. */
+export async function measureTaskMemory(invocation: TaskInvocation): Promise<number> {
+  // A process starts with the peak size of the one that forked it, so a small shell forks the VM.
+  const shellArgs = ['-c', '"$@"; exit $?', 'sh', HERMES_PATH, '-gc-print-stats'];
+  const {stderr} = await runVm(invocation, 'sh', shellArgs);
+  const match = /"Peak RSS": (\d+)/.exec(stderr);
+  if (!match) {
+    throw new Error('The output of -gc-print-stats has no "Peak RSS"');
+  }
+  return Number(match[1]);
 }

@@ -1,4 +1,5 @@
 import {CharacterClass, getCharacterClass} from '../domain/text/characterClass';
+import {truncateText} from '../domain/truncateText';
 
 const SENTENCE_MARKS = ['.', '!', '?', '…', '。', '！', '？', '।'];
 /**
@@ -31,8 +32,7 @@ export function findCharacterBoundary(text: string, maxLength: number): number {
       return index;
     }
   }
-  const isInsideSurrogatePair = (text.codePointAt(maxLength - 1) ?? 0) > 0xffff;
-  return isInsideSurrogatePair ? maxLength - 1 : maxLength;
+  return truncateText(text, maxLength).length;
 }
 
 /** Returns where to cut `text` to `maxLength`: at a sentence end, else a space, else the limit. */

@@ -1,6 +1,6 @@
 import {MAX_TITLE_CHAR_COUNT} from '../domain/document';
+import {normalizeTitle} from '../domain/title';
 import {splitFileName} from './fileName';
-import {findCharacterBoundary} from './findSplitIndex';
 import {normalizeText} from './normalizeText';
 
 /** Bounds the work on a title of any length, and leaves room for whitespace that collapses. */
@@ -20,9 +20,8 @@ const PLACEHOLDER_PATTERNS = [
   /^[ -/:-@[-`{-~]*$|\ufffd/,
 ];
 
-function normalizeTitle(rawTitle: string): string {
-  const title = normalizeText(rawTitle.slice(0, MAX_RAW_TITLE_CHAR_COUNT)).trim();
-  return title.slice(0, findCharacterBoundary(title, MAX_TITLE_CHAR_COUNT)).trimEnd();
+function cleanTitle(rawTitle: string): string {
+  return normalizeTitle(normalizeText(rawTitle.slice(0, MAX_RAW_TITLE_CHAR_COUNT)));
 }
 
 /** Returns a meaningful `metadataTitle`, else `fileName` without its extension, else null. */
@@ -30,9 +29,9 @@ export function chooseTitle(
   metadataTitle: string | undefined,
   fileName: string | null,
 ): string | null {
-  const title = normalizeTitle(metadataTitle ?? '');
+  const title = cleanTitle(metadataTitle ?? '');
   if (!PLACEHOLDER_PATTERNS.some(pattern => pattern.test(title))) {
     return title;
   }
-  return normalizeTitle(splitFileName(fileName ?? '').stem) || null;
+  return cleanTitle(splitFileName(fileName ?? '').stem) || null;
 }
