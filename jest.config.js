@@ -1,5 +1,7 @@
 /** Directories whose code imports neither React nor React Native. */
-const LOGIC_TESTS = '<rootDir>/test/{domain,importer,exporter,storage,scripts}/**/*.test.ts';
+const LOGIC_DIRECTORIES = ['domain', 'importer', 'exporter', 'storage', 'scripts'].map(
+  name => `<rootDir>/test/${name}/`,
+);
 
 const sharedConfig = {
   // Many dependencies publish only ES modules or untranspiled React Native source.
@@ -16,7 +18,12 @@ const sharedConfig = {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {...sharedConfig, displayName: 'logic', testEnvironment: 'node', testMatch: [LOGIC_TESTS]},
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: LOGIC_DIRECTORIES.map(directory => `${directory}**/*.test.ts`),
+    },
     {
       ...sharedConfig,
       displayName: 'app',
@@ -24,7 +31,8 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupAppTests.tsx'],
-      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}', `!${LOGIC_TESTS}`],
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: LOGIC_DIRECTORIES,
     },
   ],
 };
