@@ -31,25 +31,31 @@ function getOpenTag({raw}: Tokens.HTML | Tokens.Tag): string {
   return name && !raw.toLowerCase().includes(`</${name}>`) ? `<${name}>\n` : '';
 }
 
-/** Rewrites `part` so that it parses on its own as it would after `lastBlock`. */
-export function resumeBlock(lastBlock: MarkedToken | undefined, part: string): string {
+/** Without the block that contained it, indented content would be a code block. */
+function removeIndent(part: string): string {
+  const indentWidth = /^\n*([ \t]*)/.exec(part)?.[1]?.length ?? 0;
+  return indentWidth > 0 ? part.replace(new RegExp(`^[ \\t]{1,${indentWidth}}`, 'gm'), '') : part;
+}
+
+/** Rewrites `part` so that it parses on its own as it would after `previousPart`. */
+export function resumeBlock(part: string, previousPart: string, lastBlock?: MarkedToken): string {
+  const isAfterBlankLine = previousPart.endsWith('\n\n') || part.startsWith('\n');
   switch (lastBlock?.type) {
     case 'code':
       return getOpenFence(lastBlock) + part;
-    case 'html':
-      return getOpenTag(lastBlock) + part;
+    case 'html': {
+      const isOpen = !isAfterBlankLine && !RAW_HTML_START.test(lastBlock.raw);
+      return (isOpen ? '<div>\n' : getOpenTag(lastBlock)) + part;
+    }
     case 'table': {
       const columnCount = lastBlock.header.length;
       const header = `${'| '.repeat(columnCount)}|\n${'|-'.repeat(columnCount)}|\n`;
-      return /^.*\|/.test(part) && !/^.*\n[ |:-]*-[ |:-]*\n/.test(part) ? header + part : part;
+      return isAfterBlankLine ? part : header + part;
     }
-    case 'list': {
-      // Without its item, indented content would be a code block.
-      const indentWidth = /^\n*([ \t]*)/.exec(part)?.[1]?.length ?? 0;
-      return indentWidth > 0
-        ? part.replace(new RegExp(`^[ \\t]{1,${indentWidth}}`, 'gm'), '')
-        : part;
-    }
+    case 'list':
+      return removeIndent(part);
+    case 'paragraph':
+      return isAfterBlankLine ? part : part.trimStart();
     default:
       return part;
   }

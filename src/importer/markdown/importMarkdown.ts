@@ -16,11 +16,14 @@ async function addParts(segments: TextChunk[], labels: LabelIndex, context: Impo
   if (labels.hasFootnotes) {
     marked.use(createFootnoteExtension(labels));
   }
+  let previousText = '';
   let lastBlock: MarkedToken | undefined;
   for (const {text, progress} of splitMarkdown(segments)) {
-    const tokens = marked.lexer(labels.formatDefinitions(text) + resumeBlock(lastBlock, text));
+    const markdown = labels.formatDefinitions(text) + resumeBlock(text, previousText, lastBlock);
+    const tokens = marked.lexer(markdown);
     resumeNumbering(lastBlock, tokens);
     lastBlock = findLastBlock(tokens) ?? lastBlock;
+    previousText = text;
     const checkpoint = () => context.checkpoint(progress);
     await checkpoint();
     await parseHtml(marked.parser(tokens), {...context, checkpoint});

@@ -7,6 +7,10 @@ const INLINE_TAG =
 const HEADING_ATTRIBUTES = /\{[#.][^{}]*\}$/;
 /** The first line of a GitHub alert, such as `[!NOTE]`. */
 const ALERT_LABEL = /^\[!([A-Z])([A-Z]+)\]/;
+/** The fence of a `::: note` container, which documentation generators add to Markdown. */
+const CONTAINER_FENCE = /^:{3,} *(?:\{.*\}|[\w-]+)?/gm;
+/** CommonMark leaves `**重点：**内容` as it is, because no space follows the punctuation. */
+const CJK_STRONG = /\*\*((?=[^*\n]{0,200}[\u3001-\u9fff])[^*\n]{1,200})\*\*/g;
 /** GFM reads the `~2~` of `H~2~O` as struck text. */
 const SUBSCRIPT = /^~\d+~$/;
 
@@ -22,11 +26,19 @@ export const renderer: RendererObject = {
   paragraph({tokens}) {
     const html = this.parser
       .parseInline(tokens)
+      .replace(CONTAINER_FENCE, '')
       .replace(
         ALERT_LABEL,
         (_, initial: string, rest: string) => `${initial}${rest.toLowerCase()}:`,
       );
     return `<p>${html}</p>`;
+  },
+  text(token) {
+    if (token.text.includes('**')) {
+      token.text = token.text.replace(CJK_STRONG, '$1');
+    }
+    // The default renderer escapes the text.
+    return false;
   },
   del({tokens, raw}) {
     const html = this.parser.parseInline(tokens);

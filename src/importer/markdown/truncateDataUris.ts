@@ -1,8 +1,8 @@
 import type {TextChunk} from '../decodeText';
 
-const LONG_PAYLOAD = /(;base64,[\w+/=%]{64})[\w+/=%]+/g;
+const LONG_PAYLOAD = /(;base64,[\w+/=%]{1000})[\w+/=%]+/g;
 /** Holds a truncated payload with its prefix, so that it matches again with the next chunk. */
-const OVERLAP_CHAR_COUNT = 128;
+const OVERLAP_CHAR_COUNT = 1_024;
 
 /** Shortens embedded images, whose lines would otherwise be cut apart and shown as text. */
 export function* truncateDataUris(chunks: Iterable<TextChunk>): Generator<TextChunk> {

@@ -68,8 +68,8 @@ export class RtfHeader {
     }
     const codePage = this.fontCodePages.get(fontId ?? this.defaultFontId) ?? this.codePage;
     const isSymbolic = codePage === SYMBOL_CODE_PAGE || codePage === DINGBAT_CODE_PAGE;
-    const isDocumentText = destination === 'body' || destination === 'listMarker';
-    return isDocumentText || (!isSymbolic && fontId !== null) ? codePage : this.codePage;
+    const isInFont = destination === 'body' || destination === 'listMarker';
+    return isInFont || (!isSymbolic && fontId !== null) ? codePage : this.codePage;
   }
 
   getHeadingLevel({outlineLevel, styleId}: GroupState): number | null {

@@ -104,6 +104,7 @@ export class RtfInterpreter implements RtfTokenHandler {
   }
 
   private handleCommand(name: string, parameter: number): void {
+    this.skipCount = 0;
     switch (name) {
       case 'ansicpg':
       case 'mac':
@@ -153,7 +154,10 @@ export class RtfInterpreter implements RtfTokenHandler {
       return;
     }
     state.destination = DESTINATIONS.get(name) ?? 'ignored';
-    if (ATTACHED_FLOW_WORDS.has(name)) {
+    if (name === 'title') {
+      // A \upr pair gives the title twice, and its second half is the Unicode one.
+      this.header.title = '';
+    } else if (ATTACHED_FLOW_WORDS.has(name)) {
       const outerFlow = state.flow;
       if (name === 'footnote') {
         outerFlow.dropNoteMark();
@@ -173,7 +177,14 @@ export class RtfInterpreter implements RtfTokenHandler {
     // A flow ends with its group, so a group starts at most one, and the document's group none.
     if (outerStates.length > 1 && state.flow === outerStates[outerStates.length - 1]?.flow) {
       checkLimit('note, text box and equation depth', ++this.flowDepth, MAX_FLOW_DEPTH);
-      state.flow = new TextFlow(addBlock);
+      const outerFlow = state.flow;
+      const outerFormat = this.getParagraphFormat();
+      state.flow = new TextFlow(block => {
+        addBlock(block);
+        if (outerFlow.isOversized) {
+          outerFlow.endParagraph(outerFormat);
+        }
+      });
       state.baseline = 'normal';
       resetParagraphFormat(state);
     }
@@ -186,14 +197,14 @@ export class RtfInterpreter implements RtfTokenHandler {
 
   private popState(): void {
     const outerState = this.outerStates.pop()!;
-    const hasOwnFlow = outerState.flow !== this.state.flow;
-    if (hasOwnFlow) {
+    if (outerState.flow !== this.state.flow) {
       this.endFlow();
       this.flowDepth -= 1;
     }
+    const {field} = this.state;
     this.state = outerState;
-    if (hasOwnFlow) {
-      this.limitParagraph();
+    if (field && field !== outerState.field) {
+      this.appendText(field.getImpliedText());
     }
   }
 
@@ -220,12 +231,24 @@ export class RtfInterpreter implements RtfTokenHandler {
   private appendText(text: string): void {
     const {state} = this;
     if (state.destination === 'body') {
-      this.getVisibleFlow()?.appendText(text, state.baseline);
-      this.limitParagraph();
+      this.appendBodyText(text);
+    } else if (state.destination === 'fieldInstruction') {
+      state.field?.appendInstruction(text);
     } else if (state.destination === 'listMarker') {
       state.flow.appendMarkerText(text);
     } else if (this.hasText()) {
       this.header.appendText(text, state);
+    }
+  }
+
+  private appendBodyText(text: string): void {
+    const {field, baseline} = this.state;
+    if (field) {
+      field.hasResult = true;
+    }
+    if (text !== '' && !(baseline === 'raised' && field?.isReference())) {
+      this.getVisibleFlow()?.appendText(text, baseline);
+      this.limitParagraph();
     }
   }
 

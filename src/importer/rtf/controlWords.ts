@@ -4,6 +4,7 @@ import type {MathOperand} from '../html/formatMath';
 export type Destination =
   | 'body'
   | 'listMarker'
+  | 'fieldInstruction'
   | 'fontTable'
   | 'styleSheet'
   | 'title'
@@ -33,7 +34,7 @@ const IGNORED_WORDS = [
   ...['header', 'headerl', 'headerr', 'headerf', 'footer', 'footerl', 'footerr', 'footerf'],
   ...['ftnsep', 'ftnsepc', 'ftncn', 'aftnsep', 'aftnsepc', 'aftncn'],
   ...['pict', 'nonshppict', 'objdata', 'objclass', 'NeXTGraphic', 'sp', 'shprslt', 'background'],
-  ...['annotation', 'atnid', 'atnauthor', 'fldinst', 'xe', 'tc', 'tcn', 'bkmkstart', 'bkmkend'],
+  ...['annotation', 'atnid', 'atnauthor', 'xe', 'tc', 'tcn', 'bkmkstart', 'bkmkend'],
   ...['pn', 'pnseclvl', 'pntxta', 'pntxtb', 'nonesttables', 'mmathPict', 'falt', 'panose'],
   ...MATH_OBJECTS.map(name => `m${name}Pr`),
 ];
@@ -41,6 +42,7 @@ const IGNORED_WORDS = [
 /** The control words that start a destination. Any other one after `\*` starts an ignored one. */
 export const DESTINATIONS: ReadonlyMap<string, Destination> = new Map<string, Destination>([
   ...IGNORED_WORDS.map(word => [word, 'ignored'] as const),
+  ['fldinst', 'fieldInstruction'],
   ['fonttbl', 'fontTable'],
   ['stylesheet', 'styleSheet'],
   ['info', 'container'],

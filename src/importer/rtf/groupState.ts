@@ -1,4 +1,5 @@
 import type {Destination} from './controlWords';
+import {Field} from './Field';
 import type {TextFlow} from './TextFlow';
 
 export type Baseline = 'normal' | 'raised' | 'lowered';
@@ -9,6 +10,7 @@ export interface GroupState {
   /** The destination of the parent group. */
   outerDestination: Destination;
   flow: TextFlow;
+  field: Field | null;
   /** The number of fallback characters after a `\u` escape. */
   fallbackCharCount: number;
   /** Null for the document's default font. */
@@ -68,6 +70,7 @@ export const FORMATTERS: ReadonlyMap<string, Formatter> = new Map<string, Format
   ['s', (state, parameter) => (state.styleId = parameter ?? 0)],
   ['outlinelevel', (state, parameter) => (state.outlineLevel = parameter)],
   ['ls', (state, parameter) => (state.isInList = parameter !== 0)],
+  ['field', state => (state.field = new Field())],
   ['intbl', state => (state.isInTable = true)],
 ]);
 
@@ -76,6 +79,7 @@ export function createRootState(flow: TextFlow): GroupState {
     destination: 'body',
     outerDestination: 'body',
     flow,
+    field: null,
     fallbackCharCount: 1,
     fontId: null,
     baseline: 'normal',
@@ -94,6 +98,7 @@ export function createChildState(parent: GroupState): GroupState {
     destination: parent.destination,
     outerDestination: parent.destination,
     flow: parent.flow,
+    field: parent.field,
     fallbackCharCount: parent.fallbackCharCount,
     fontId: parent.fontId,
     baseline: parent.baseline,

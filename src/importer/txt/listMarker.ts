@@ -1,5 +1,5 @@
 /** A dash that opens a line of dialogue (en dash, em dash, or no space after it) is no bullet. */
-const BULLET = /^(?:[-*+]\s+(?![-*+\s]*$)(?![-*+]\s)|[•◦▪▫‣⁃●○■□·]\s*(?=\S))/;
+const BULLET = /^(?:[-*+]\s+(?![-*+]\s|[-*+]?$|\s)|[•◦▪▫‣⁃●○■□·]\s*(?=\S))/;
 const NUMBER = /^(?:(?:\d{1,3}[.)]|\(\d{1,3}\)|[a-z]\)|\((?:[a-z]|[ivx]{2,4})\))\s|\d{1,3}、)/;
 const LETTER = /^[a-z]\.\s+[A-Z]/;
 
