@@ -20,6 +20,15 @@ interface Entry {
   listItemText: string | null;
 }
 
+/** True for a chapter's bare number above its title. Extra blank lines tell it from a page number. */
+function isNumberAboveTitle({paragraph}: Entry, next: Entry): boolean {
+  return (
+    paragraph.precedingBlankLineCount > 1 &&
+    /^\d{1,3}\.?$/.test(paragraph.text) &&
+    isCapitalizedPhrase(next.paragraph.text)
+  );
+}
+
 function findHeadingLevel(previous: Entry | null, entry: Entry, next: Entry): number | null {
   const {text, lineCount, precedingBlankLineCount, underlineChar} = entry.paragraph;
   const isAboveBody = next.paragraph.text.length >= MIN_BODY_CHAR_COUNT;
@@ -47,7 +56,9 @@ function findHeadingLevel(previous: Entry | null, entry: Entry, next: Entry): nu
   }
   const isSetOff =
     precedingBlankLineCount > followingBlankLineCount && isAboveBody && isCapitalizedPhrase(text);
-  const isTitle = isSetOff || isUpperCaseTitle(text) || isSectionTitle(text);
+  const isNumbered =
+    isNumberAboveTitle(entry, next) || (previous !== null && isNumberAboveTitle(previous, entry));
+  const isTitle = isSetOff || isNumbered || isUpperCaseTitle(text) || isSectionTitle(text);
   return isTitle ? DEFAULT_HEADING_LEVEL : null;
 }
 

@@ -1,5 +1,8 @@
+import {Vocabulary} from '../pdf/layout/Vocabulary';
+import {appendLine, isHyphenated} from './appendLine';
 import type {Line} from './line';
-import {getSeparator, isContinuation, type Paragraph} from './lineJoining';
+import {isContinuation, type Paragraph} from './lineJoining';
+import {estimateWrapWidth} from './wrapWidth';
 
 const RULE = /^(?:={3,}|-{3,}|~{3,}|_{3,}|─{3,}|\*{6,})$/;
 
@@ -7,12 +10,24 @@ const RULE = /^(?:={3,}|-{3,}|~{3,}|_{3,}|─{3,}|\*{6,})$/;
 export class ParagraphReader {
   private paragraph: Paragraph | null = null;
   private blankLineCount = 0;
+  private wrapWidth: number | null = null;
+  /** Null until the text proves to be hyphenated. */
+  private vocabulary: Vocabulary | null = null;
 
   constructor(private readonly onParagraph: (paragraph: Paragraph) => void) {}
 
-  /** `wrapWidth` is the column at which the lines around `line` are wrapped, if they are. */
-  addLine(line: Line, wrapWidth: number | null): void {
-    const {paragraph} = this;
+  /** The layout is estimated for each call, because one file can mix layouts. */
+  addLines(lines: Line[]): void {
+    this.wrapWidth = estimateWrapWidth(lines, this.wrapWidth);
+    if (isHyphenated(lines)) {
+      this.vocabulary ??= new Vocabulary();
+      this.vocabulary.addPage(lines);
+    }
+    lines.forEach(line => this.addLine(line));
+  }
+
+  private addLine(line: Line): void {
+    const {paragraph, wrapWidth, vocabulary} = this;
     if (line.text === '' || RULE.test(line.text)) {
       if (paragraph && line.text !== '') {
         paragraph.underlineChar = line.text.charAt(0);
@@ -20,7 +35,7 @@ export class ParagraphReader {
       this.flush();
       this.blankLineCount += 1;
     } else if (paragraph && isContinuation(paragraph, line, wrapWidth)) {
-      paragraph.text += getSeparator(paragraph.lastLine, line) + line.text;
+      paragraph.text = appendLine(paragraph.text, paragraph.lastLine, line, vocabulary);
       paragraph.lastLine = line;
       paragraph.lineCount += 1;
     } else {

@@ -21,9 +21,6 @@ const MIN_PROSE_LINE_WIDTH = 56;
 const LONG_PARAGRAPH_CHAR_COUNT = 4 * MAX_BLOCK_CHAR_COUNT;
 
 const WORD_OR_COMMA = /[\w,\u00c0-\u1fff\uac00-\ud7af-]/;
-const ATTACHED_DASH = /[^\s-](?:-{1,2}|[—–\u00ad])$/;
-/** "Ein- und Ausgang", "pre- and post-war". */
-const CONJUNCTION = /^(?:and|or|und|oder|eta|edo) /;
 /** "Name: value", as in a mail header. */
 const FIELD_NAME = /^[A-Z][\w-]*(?: [\w-]+)?: /;
 const FIRST_ITEM_MARKER = /^(?:[*•]|\(?[1a][.)])/;
@@ -36,14 +33,6 @@ export interface Paragraph {
   precedingBlankLineCount: number;
   /** The character of the rule directly below the paragraph, if there is one. */
   underlineChar: string | null;
-}
-
-/** Returns the text between two lines of one paragraph. */
-export function getSeparator(line: Line, nextLine: Line): string {
-  if (isWideChar(line.text.slice(-1)) || isWideChar(nextLine.text.charAt(0))) {
-    return '';
-  }
-  return ATTACHED_DASH.test(line.text.slice(-3)) && !CONJUNCTION.test(nextLine.text) ? '' : ' ';
 }
 
 /** True if the last line of `paragraph` ends because `nextLine` did not fit on it. */

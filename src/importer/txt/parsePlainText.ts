@@ -4,9 +4,7 @@ import {BlockClassifier} from './BlockClassifier';
 import {parseLine} from './line';
 import {ParagraphReader} from './ParagraphReader';
 import {readSegments, splitIntoChunks} from './segments';
-import {estimateWrapWidth} from './wrapWidth';
 
-/** The wrap width is estimated for each batch, because one file can mix layouts. */
 const BATCH_LINE_COUNT = 400;
 
 export async function parsePlainTextChunks(
@@ -15,13 +13,10 @@ export async function parsePlainTextChunks(
 ): Promise<void> {
   const classifier = new BlockClassifier(block => context.addBlock(block));
   const reader = new ParagraphReader(paragraph => classifier.addParagraph(paragraph));
-  let wrapWidth: number | null = null;
   for (const {text, progress} of readSegments(chunks)) {
     const sourceLines = text.slice(0, -1).split('\n');
     for (let start = 0; start < sourceLines.length; start += BATCH_LINE_COUNT) {
-      const lines = sourceLines.slice(start, start + BATCH_LINE_COUNT).map(parseLine);
-      wrapWidth = estimateWrapWidth(lines, wrapWidth);
-      lines.forEach(line => reader.addLine(line, wrapWidth));
+      reader.addLines(sourceLines.slice(start, start + BATCH_LINE_COUNT).map(parseLine));
       await context.checkpoint(progress);
       if (context.isFull()) {
         return;

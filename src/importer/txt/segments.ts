@@ -6,6 +6,8 @@ const CHUNK_CHAR_COUNT = 16 * 1024;
 /** A longer line is cut, which bounds the work per segment. It would span several blocks anyway. */
 const MAX_LINE_CHAR_COUNT = 4 * MAX_BLOCK_CHAR_COUNT;
 const LINE_ENDING = /\r\n?|[\v\x85\u2028]/g;
+// eslint-disable-next-line no-control-regex -- A saved terminal session contains these escapes.
+const COLOR_CODE = /\x1b\[[\d;]{0,40}m/g;
 const PARAGRAPH_SEPARATOR = /[\f\u2029]/g;
 
 export function* splitIntoChunks(text: string): Generator<TextChunk> {
@@ -29,7 +31,7 @@ export function* readSegments(chunks: Iterable<TextChunk>): Generator<TextChunk>
     remainder += normalizeLineEndings(isInsideLineEnding ? text.slice(1) : text);
     const end = remainder.lastIndexOf('\n') + 1;
     if (end > 0) {
-      yield {text: remainder.slice(0, end), progress};
+      yield {text: remainder.slice(0, end).replace(COLOR_CODE, ''), progress};
       remainder = remainder.slice(end);
     }
     while (remainder.length > MAX_LINE_CHAR_COUNT) {
@@ -39,6 +41,6 @@ export function* readSegments(chunks: Iterable<TextChunk>): Generator<TextChunk>
     }
   }
   if (remainder !== '') {
-    yield {text: `${remainder}\n`, progress: 1};
+    yield {text: `${remainder.replace(COLOR_CODE, '')}\n`, progress: 1};
   }
 }

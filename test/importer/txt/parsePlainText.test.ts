@@ -74,6 +74,25 @@ describe('paragraphs', () => {
     expect(await readText(text)).toEqual([text.replace('\n', '')]);
   });
 
+  it('rejoins the words of a hyphenated text', async () => {
+    const text = [
+      'The ferry left the harbor before dawn, and nobody on the deck remem-',
+      'bered to say a word until the lights of the little town had disap-',
+      'peared. Then the cook brought coffee for everyone, and the old cap-',
+      'tain told a story.',
+    ].join('\n');
+    expect(await readText(text)).toEqual([text.replace(/-\n/g, '')]);
+  });
+
+  it('keeps the space before a Chinese word in English text', async () => {
+    const text = 'The sign above the door of the little shop by the harbor said only\n书店 in red.';
+    expect(await readText(text)).toEqual([text.replace('\n', ' ')]);
+  });
+
+  it('drops terminal color codes', async () => {
+    expect(await readText('\x1b[1;32mReady\x1b[0m now')).toEqual(['Ready now']);
+  });
+
   it('keeps the space after a suspended hyphen', async () => {
     const text = 'Auf der anderen Seite der Insel liegt der alte steinerne Ein-\nund Ausgang.';
     expect(await readText(text)).toEqual([text.replace('\n', ' ')]);
@@ -131,6 +150,11 @@ describe('headings', () => {
   it('finds a title that extra blank lines set off', async () => {
     const outline = await readText(`${HARBOR}\n\n\n\nThe green door\n\n${ISLAND}`);
     expect(outline).toEqual([HARBOR, '## The green door', ISLAND]);
+  });
+
+  it('finds a bare chapter number above its title', async () => {
+    const outline = await readText(`${HARBOR}\n\n\n7\n\nThe Green Door\n\n${ISLAND}`);
+    expect(outline).toEqual([HARBOR, '## 7', '## The Green Door', ISLAND]);
   });
 
   it('makes no headings of a table of contents', async () => {
