@@ -1,40 +1,28 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
-import JSZip from 'jszip';
 import {ImportError} from '../../domain/errors';
 import type {ImportContext} from '../formatImporter';
 import {getDeclaredEncoding} from '../html/getDeclaredEncoding';
 import {createChunkReader} from './createChunkReader';
 import {checkLimit, MAX_INFLATED_BYTE_COUNT} from './limits';
 import {normalizeEntryName} from './paths';
-import {readZipDirectory} from './readZipDirectory';
+import {readZipDirectory, type ZipEntry} from './readZipDirectory';
 
 /** A ZIP archive whose text entries are inflated and decoded in chunks, within the limits. */
 export class Archive {
-  private readonly entries = new Map<string, JSZip.JSZipObject>();
+  private readonly entriesByName = new Map<string, ZipEntry>();
+  private readonly entriesByNormalizedName = new Map<string, ZipEntry>();
   private inflatedByteCount = 0;
   private contentByteCount = 0;
-  private contentStartByteCount = 0;
+  private readContentByteCount = 0;
 
-  private constructor(
-    private readonly zip: JSZip,
-    private readonly declaredSizes: ReadonlyMap<string, number | null>,
+  constructor(
+    private readonly bytes: Uint8Array,
     private readonly context: ImportContext,
   ) {
-    zip.forEach((name, entry) => {
-      if (!entry.dir) {
-        this.entries.set(normalizeEntryName(name), entry);
-      }
-    });
-  }
-
-  static async open(bytes: Uint8Array, context: ImportContext): Promise<Archive> {
-    const declaredSizes = readZipDirectory(bytes);
-    await context.checkpoint(0);
-    const zip = await JSZip.loadAsync(bytes).catch((cause: unknown) => {
-      throw new ImportError('corrupt', 'ZIP archive does not parse', {cause});
-    });
-    await context.checkpoint(0);
-    return new Archive(zip, declaredSizes, context);
+    for (const entry of readZipDirectory(bytes)) {
+      this.entriesByName.set(entry.name, entry);
+      this.entriesByNormalizedName.set(normalizeEntryName(entry.name), entry);
+    }
   }
 
   hasEntry(path: string): boolean {
@@ -42,13 +30,12 @@ export class Archive {
   }
 
   getDeclaredSize(path: string): number {
-    const entry = this.findEntry(path);
-    return (entry && this.declaredSizes.get(entry.unsafeOriginalName ?? entry.name)) ?? 0;
+    return this.findEntry(path)?.inflatedSize ?? 0;
   }
 
   /** Names the entries that hold the document's text. Progress is measured against their size. */
   setContentPaths(paths: readonly string[]): void {
-    this.contentStartByteCount = this.inflatedByteCount;
+    this.readContentByteCount = 0;
     this.contentByteCount = paths.reduce((sum, path) => sum + this.getDeclaredSize(path), 0);
     checkInflatedSize(this.inflatedByteCount + this.contentByteCount);
   }
@@ -59,24 +46,22 @@ export class Archive {
     if (!entry) {
       throw new ImportError('corrupt', 'A required ZIP entry is missing');
     }
-    const declaredSize = this.getDeclaredSize(path);
-    checkInflatedSize(this.inflatedByteCount + declaredSize);
-    const readChunk = createChunkReader(entry);
+    this.inflatedByteCount += entry.inflatedSize;
+    checkInflatedSize(this.inflatedByteCount);
+    const readChunk = await createChunkReader(this.bytes, entry);
     let decoder: InstanceType<typeof TextDecoder> | undefined;
     let entryByteCount = 0;
-    for (
-      let chunk = await readChunk();
-      chunk && !this.context.isFull();
-      chunk = await readChunk()
-    ) {
+    for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
       entryByteCount += chunk.length;
-      this.inflatedByteCount += chunk.length;
-      checkInflatedSize(this.inflatedByteCount);
-      // An entry that outgrows its declared size would otherwise evade the early check.
-      checkLimit('inflated entry size', entryByteCount, declaredSize || MAX_INFLATED_BYTE_COUNT);
+      // An entry that outgrows its declared size would otherwise evade the limit.
+      checkLimit('inflated entry size', entryByteCount, entry.inflatedSize);
       decoder ??= new TextDecoder(getDeclaredEncoding(chunk) ?? 'utf-8');
       await onText(decoder.decode(chunk, {stream: true}));
+      this.readContentByteCount += chunk.length;
       await this.context.checkpoint(this.getProgress());
+      if (this.context.isFull()) {
+        return;
+      }
     }
   }
 
@@ -90,13 +75,16 @@ export class Archive {
     return text;
   }
 
-  private findEntry(path: string): JSZip.JSZipObject | undefined {
-    return this.zip.file(path) ?? this.entries.get(normalizeEntryName(path));
+  private findEntry(path: string): ZipEntry | undefined {
+    return (
+      this.entriesByName.get(path) ?? this.entriesByNormalizedName.get(normalizeEntryName(path))
+    );
   }
 
   private getProgress(): number {
-    const byteCount = this.inflatedByteCount - this.contentStartByteCount;
-    return this.contentByteCount > 0 ? Math.min(1, byteCount / this.contentByteCount) : 0;
+    return this.contentByteCount > 0
+      ? Math.min(1, this.readContentByteCount / this.contentByteCount)
+      : 0;
   }
 }
 

@@ -1,5 +1,7 @@
-import type JSZip from 'jszip';
+import JSZip from 'jszip';
 import {ImportError} from '../../domain/errors';
+import {isolateEntry} from './isolateEntry';
+import type {ZipEntry} from './readZipDirectory';
 
 declare module 'jszip' {
   // JSZip documents this method, and its type declarations omit it.
@@ -11,14 +13,23 @@ declare module 'jszip' {
 /** Resolves to the next chunk of at most 16 KiB, or to null at the end. */
 export type ChunkReader = () => Promise<Uint8Array | null>;
 
+async function loadEntry(bytes: Uint8Array, entry: ZipEntry): Promise<JSZip.JSZipObject> {
+  const zip = await JSZip.loadAsync(isolateEntry(bytes, entry)).catch((cause: unknown) => {
+    throw new ImportError('corrupt', `ZIP entry with method ${entry.method} does not load`, {
+      cause,
+    });
+  });
+  return Object.values(zip.files)[0]!;
+}
+
 /** Inflates `entry` on demand. The stream is paused while inflated chunks wait to be read. */
-export function createChunkReader(entry: JSZip.JSZipObject): ChunkReader {
+export async function createChunkReader(bytes: Uint8Array, entry: ZipEntry): Promise<ChunkReader> {
   const chunks: Uint8Array[] = [];
   let isEnded = false;
   let error: ImportError | null = null;
   let notifyReader = () => {};
 
-  const stream = entry.internalStream('uint8array');
+  const stream = (await loadEntry(bytes, entry)).internalStream('uint8array');
   stream.on('data', chunk => {
     chunks.push(chunk);
     stream.pause();

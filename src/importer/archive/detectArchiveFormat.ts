@@ -12,7 +12,7 @@ const OTHER_PACKAGE_ENTRY = /^(?:xl|ppt|visio|documents|3d)\/|\.nuspec$/;
 export async function detectArchiveFormat(bytes: Uint8Array): Promise<'epub' | 'docx' | null> {
   let names: string[];
   try {
-    names = [...readZipDirectory(bytes).keys()].map(normalizeEntryName);
+    names = readZipDirectory(bytes).map(({name}) => normalizeEntryName(name));
   } catch (error) {
     if (error instanceof ImportError && error.code === 'corrupt') {
       return null;

@@ -1,23 +1,20 @@
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {ImportError} from '../../domain/errors';
 import {checkLimit, MAX_ENTRY_COUNT} from './limits';
+import {CENTRAL_HEADER, END_RECORD, ZIP64_END_RECORD, ZIP64_LOCATOR} from './zipRecords';
 
-// Signatures, lengths and field offsets from the ZIP specification (APPNOTE, section 4.3).
-const END_RECORD = {signature: 0x06054b50, length: 22, directorySize: 12};
-const ZIP64_LOCATOR = {signature: 0x07064b50, length: 20};
-const ZIP64_END_RECORD = {length: 56, directorySize: 40};
-const ENTRY = {
-  signature: 0x02014b50,
-  length: 46,
-  flags: 8,
-  inflatedSize: 24,
-  nameLength: 28,
-  extraLength: 30,
-  commentLength: 32,
-};
 const ENCRYPTED_FLAG = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
+const ZIP64_EXTRA_ID = 1;
 const MAX_COMMENT_LENGTH = 0xffff;
+
+export interface ZipEntry {
+  name: string;
+  method: number;
+  inflatedSize: number;
+  compressedSize: number;
+  localOffset: number;
+}
 
 function findEndRecord(view: DataView): number {
   const lastOffset = view.byteLength - END_RECORD.length;
@@ -48,35 +45,53 @@ function findDirectory(view: DataView): {start: number; end: number} {
   return {start: end - size, end};
 }
 
+/** Replaces the placeholders in `entry` with the values of its ZIP64 extra field. */
+function applyZip64Field(entry: ZipEntry, view: DataView, start: number, end: number): void {
+  let offset = start;
+  while (offset + 4 <= end && view.getUint16(offset, true) !== ZIP64_EXTRA_ID) {
+    offset += 4 + view.getUint16(offset + 2, true);
+  }
+  offset += 4;
+  for (const key of ['inflatedSize', 'compressedSize', 'localOffset'] as const) {
+    if (entry[key] === ZIP64_PLACEHOLDER && offset + 8 <= end) {
+      entry[key] = view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+      offset += 8;
+    }
+  }
+}
+
 /**
- * Returns the declared inflated size of each entry by name, or null where ZIP64 stores it.
- * JSZip reads any number of entries in one blocking call and does not expose their sizes, so the
- * limits are checked here first.
+ * Lists the entries of a ZIP archive. JSZip cannot do that here: it visits every byte and every
+ * entry of an archive in one blocking call, and it does not expose the sizes that the limits need.
  */
-export function readZipDirectory(bytes: Uint8Array): Map<string, number | null> {
+export function readZipDirectory(bytes: Uint8Array): ZipEntry[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const {start, end} = findDirectory(view);
-  const sizesByName = new Map<string, number | null>();
-  let entryCount = 0;
-  for (let offset = start; offset < end;) {
-    if (offset + ENTRY.length > end || view.getUint32(offset, true) !== ENTRY.signature) {
+  const entries: ZipEntry[] = [];
+  let offset = start;
+  while (offset < end) {
+    const nameStart = offset + CENTRAL_HEADER.length;
+    if (nameStart > end || view.getUint32(offset, true) !== CENTRAL_HEADER.signature) {
       throw new ImportError('corrupt', `ZIP central directory has no entry at offset ${offset}`);
     }
-    entryCount += 1;
-    checkLimit('ZIP entry count', entryCount, MAX_ENTRY_COUNT);
-    // eslint-disable-next-line no-bitwise
-    if (view.getUint16(offset + ENTRY.flags, true) & ENCRYPTED_FLAG) {
-      throw new ImportError('protected', `ZIP entry ${entryCount} is encrypted`);
+    checkLimit('ZIP entry count', entries.length + 1, MAX_ENTRY_COUNT);
+    if (view.getUint16(offset + CENTRAL_HEADER.flags, true) & ENCRYPTED_FLAG) {
+      throw new ImportError('protected', `ZIP entry ${entries.length} is encrypted`);
     }
-    const nameStart = offset + ENTRY.length;
-    const nameEnd = nameStart + view.getUint16(offset + ENTRY.nameLength, true);
-    const size = view.getUint32(offset + ENTRY.inflatedSize, true);
-    const name = utf8toStringLoose(bytes.subarray(nameStart, nameEnd));
-    sizesByName.set(name, size === ZIP64_PLACEHOLDER ? null : size);
-    offset =
-      nameEnd +
-      view.getUint16(offset + ENTRY.extraLength, true) +
-      view.getUint16(offset + ENTRY.commentLength, true);
+    const nameEnd = nameStart + view.getUint16(offset + CENTRAL_HEADER.nameLength, true);
+    const extraEnd = nameEnd + view.getUint16(offset + CENTRAL_HEADER.extraLength, true);
+    const entry = {
+      name: utf8toStringLoose(bytes.subarray(nameStart, nameEnd)),
+      method: view.getUint16(offset + CENTRAL_HEADER.method, true),
+      inflatedSize: view.getUint32(offset + CENTRAL_HEADER.inflatedSize, true),
+      compressedSize: view.getUint32(offset + CENTRAL_HEADER.compressedSize, true),
+      localOffset: view.getUint32(offset + CENTRAL_HEADER.localOffset, true),
+    };
+    if (extraEnd > nameEnd) {
+      applyZip64Field(entry, view, nameEnd, Math.min(extraEnd, end));
+    }
+    entries.push(entry);
+    offset = extraEnd + view.getUint16(offset + CENTRAL_HEADER.commentLength, true);
   }
-  return sizesByName;
+  return entries;
 }

@@ -11,6 +11,8 @@ export type XmlAttributes = Readonly<Record<string, string>>;
 
 /** Names are local: a document may bind a namespace to any prefix. */
 export interface XmlHandler {
+  /** Rewrites each chunk of markup before it is parsed. A chunk can end inside a tag. */
+  filterMarkup?(markup: string): string;
   onOpen?(name: string, attributes: XmlAttributes, parentName: string | undefined): void;
   onText?(text: string, parentName: string | undefined): void;
   onClose?(name: string): void;
@@ -53,7 +55,7 @@ export async function streamXml(
     },
     {xmlMode: true, detachStrings: false},
   );
-  await archive.streamText(path, text => parser.write(text));
+  await archive.streamText(path, text => parser.write(handler.filterMarkup?.(text) ?? text));
   const isComplete = hasRoot && openNames.length === 0;
   parser.end();
   return isComplete;

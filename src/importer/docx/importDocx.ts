@@ -3,9 +3,10 @@ import {Archive} from '../archive/archive';
 import {readXmlValues, streamXml} from '../archive/xml';
 import type {FormatImporter, RawBlock} from '../formatImporter';
 import {ListCounters} from './listCounters';
+import {readEmbeddedPages} from './readEmbeddedPages';
 import {readFootnotes} from './readFootnotes';
 import {readNumbering} from './readNumbering';
-import {readRelationships} from './readRelationships';
+import {findPartPath, readRelationships} from './readRelationships';
 import {readStyles} from './readStyles';
 import {StoryHandler} from './storyHandler';
 
@@ -23,37 +24,41 @@ async function readTitle(archive: Archive, path: string | undefined): Promise<st
   }
 }
 
+/** Removes the blocks from `blocksById`, so that a repeated reference does not repeat them. */
+function takeBlocks(blocksById: Map<string, RawBlock[]>, id: string): RawBlock[] {
+  const blocks = blocksById.get(id) ?? [];
+  blocksById.delete(id);
+  return blocks;
+}
+
 export const importDocx: FormatImporter = async (bytes, context) => {
-  const archive = await Archive.open(bytes, context);
+  const archive = new Archive(bytes, context);
   const packageParts = await readRelationships(archive, '');
-  const mainPath = packageParts.get('officeDocument');
+  const mainPath = findPartPath(packageParts, 'officeDocument');
   if (!mainPath) {
     throw new ImportError('corrupt', 'The package has no officeDocument part');
   }
-  const title = await readTitle(archive, packageParts.get('core-properties'));
+  const title = await readTitle(archive, findPartPath(packageParts, 'core-properties'));
   const parts = await readRelationships(archive, mainPath);
-  const resolveStyle = await readStyles(archive, parts.get('styles'));
-  const numbering = await readNumbering(archive, parts.get('numbering'));
+  const resolveStyle = await readStyles(archive, findPartPath(parts, 'styles'));
+  const numbering = await readNumbering(archive, findPartPath(parts, 'numbering'));
   const createDefinitions = () => ({
     resolveStyle,
     listCounters: new ListCounters(numbering, resolveStyle),
   });
 
-  const footnotesPath = parts.get('footnotes');
-  const endnotesPath = parts.get('endnotes');
+  const pages = await readEmbeddedPages(archive, parts, context);
+  const footnotesPath = findPartPath(parts, 'footnotes');
+  const endnotesPath = findPartPath(parts, 'endnotes');
   archive.setContentPaths([footnotesPath, mainPath, endnotesPath].flatMap(path => path ?? []));
   const footnotes = await readFootnotes(archive, footnotesPath, createDefinitions());
-  function takeFootnote(id: string): RawBlock[] {
-    const blocks = footnotes.get(id) ?? [];
-    footnotes.delete(id);
-    return blocks;
-  }
 
   for (const path of endnotesPath ? [mainPath, endnotesPath] : [mainPath]) {
     const handler = new StoryHandler({
       definitions: createDefinitions(),
       addBlock: block => context.addBlock(block),
-      takeFootnote,
+      takeFootnote: id => takeBlocks(footnotes, id),
+      takeEmbeddedPage: id => takeBlocks(pages, id),
     });
     const isComplete = await streamXml(archive, path, handler);
     handler.flush();

@@ -2,6 +2,7 @@ import type {RawBlock} from '../formatImporter';
 import {isCitationText} from '../html/markers';
 import {ParagraphBuffer} from '../html/paragraphBuffer';
 import {formatSubscript, formatSuperscript} from '../inline/superscript';
+import {parseListItem} from '../txt/listMarker';
 import type {ListCounters} from './listCounters';
 import type {Properties} from './properties';
 import type {StyleResolver} from './readStyles';
@@ -11,6 +12,8 @@ const BODY_OUTLINE_LEVEL = 9;
 /** Authors give an outline level to whole paragraphs of prose by accident. */
 const MAX_HEADING_CHAR_COUNT = 400;
 const MAX_SHIFTED_CHAR_COUNT = 1000;
+/** A list typed by hand. Without the tab, a dash or a number may open an ordinary paragraph. */
+const TYPED_MARKER = /^(?:•|\S{1,6}\t)/;
 const CONTENTS_PAGE_NUMBER = /\t(?:\d+|[ivxlc]+|- \d+ -) ?$/i;
 
 export interface Definitions {
@@ -72,7 +75,11 @@ export class Paragraph {
       if (isHeading && text.length <= MAX_HEADING_CHAR_COUNT) {
         return {kind: 'heading', text, headingLevel: Math.min(outlineLevel + 1, MAX_HEADING_LEVEL)};
       }
-      return {kind: marker === null ? 'paragraph' : 'listItem', text};
+      if (marker !== null) {
+        return {kind: 'listItem', text};
+      }
+      const itemText = TYPED_MARKER.test(text) ? parseListItem(text) : null;
+      return itemText === null ? {kind: 'paragraph', text} : {kind: 'listItem', text: itemText};
     });
   }
 

@@ -1,13 +1,10 @@
-import {MAX_DOCUMENT_CHAR_COUNT} from '../../domain/document';
 import type {Archive} from '../archive/archive';
-import {checkLimit} from '../archive/limits';
+import {checkLimit, MAX_HELD_CHAR_COUNT} from '../archive/limits';
 import {getAttribute, streamXml} from '../archive/xml';
 import type {RawBlock} from '../formatImporter';
 import type {Definitions} from './paragraph';
 import {StoryHandler} from './storyHandler';
 
-/** Footnotes are held in memory until their references are read. */
-const MAX_FOOTNOTE_CHAR_COUNT = MAX_DOCUMENT_CHAR_COUNT * 4;
 const MAX_FOOTNOTE_BLOCK_COUNT = 100_000;
 
 /** Returns the blocks of each footnote by its id. */
@@ -28,7 +25,7 @@ export async function readFootnotes(
     addBlock(block) {
       charCount += block.text.length;
       blockCount += 1;
-      checkLimit('footnote character count', charCount, MAX_FOOTNOTE_CHAR_COUNT);
+      checkLimit('footnote character count', charCount, MAX_HELD_CHAR_COUNT);
       checkLimit('footnote block count', blockCount, MAX_FOOTNOTE_BLOCK_COUNT);
       const blocks = blocksById.get(id) ?? [];
       blocks.push(block);
@@ -36,6 +33,7 @@ export async function readFootnotes(
     },
   });
   await streamXml(archive, path, {
+    filterMarkup: handler.filterMarkup,
     onOpen(name, attributes, parentName) {
       id = name === 'footnote' ? (getAttribute(attributes, 'id') ?? '') : id;
       handler.onOpen(name, attributes, parentName);

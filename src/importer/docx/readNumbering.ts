@@ -2,6 +2,7 @@ import type {Archive} from '../archive/archive';
 import {checkLimit} from '../archive/limits';
 import {getAttribute, streamXml, type XmlAttributes} from '../archive/xml';
 import {getIntegerValue, getValue, isSwitchedOn} from './properties';
+import {removeFormatting} from './removeFormatting';
 
 const MAX_DEFINITION_COUNT = 100_000;
 const MAX_TEMPLATE_CHAR_COUNT = 100;
@@ -66,6 +67,7 @@ export async function readNumbering(
   let levelIndex = 0;
   let definitionCount = 0;
   await streamXml(archive, path, {
+    filterMarkup: removeFormatting,
     onOpen(name, attributes, parentName) {
       if (name === 'abstractNum' || name === 'num' || name === 'lvl' || name === 'lvlOverride') {
         definitionCount += 1;

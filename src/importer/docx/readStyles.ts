@@ -2,6 +2,7 @@ import type {Archive} from '../archive/archive';
 import {checkLimit} from '../archive/limits';
 import {getAttribute, streamXml} from '../archive/xml';
 import {getValue, readProperty, type Properties} from './properties';
+import {removeFormatting} from './removeFormatting';
 
 const MAX_STYLE_COUNT = 50_000;
 /** Also ends a cycle of `basedOn` references. */
@@ -48,6 +49,7 @@ async function readDefinitions(
   const definitions = new Map<string, StyleDefinition>();
   let definition: StyleDefinition | null = null;
   await streamXml(archive, path, {
+    filterMarkup: removeFormatting,
     onOpen(name, attributes) {
       if (name === 'style') {
         const styleId = getAttribute(attributes, 'styleId') ?? '';

@@ -6,6 +6,7 @@ import {getSymbolText} from './getSymbolText';
 import {MathWriter} from './mathWriter';
 import type {Definitions} from './paragraph';
 import {readProperty, type Properties} from './properties';
+import {removeFormatting} from './removeFormatting';
 import {Story} from './story';
 
 /** Deleted and moved-away content, former formatting, ruby annotations and form metadata. */
@@ -27,6 +28,7 @@ export interface StoryOptions {
   addBlock(block: RawBlock): void;
   /** Returns the blocks of a footnote, the first time that it is referenced. */
   takeFootnote?(id: string): readonly RawBlock[];
+  takeEmbeddedPage?(relationshipId: string): readonly RawBlock[];
 }
 
 interface Run extends Properties {
@@ -36,6 +38,7 @@ interface Run extends Properties {
 
 /** Reads the WordprocessingML content of a part, with its tracked changes accepted. */
 export class StoryHandler implements XmlHandler {
+  readonly filterMarkup = removeFormatting;
   private story: Story;
   private readonly outerStories: Story[] = [];
   private readonly fields = new FieldStack();
@@ -181,6 +184,11 @@ export class StoryHandler implements XmlHandler {
         this.options
           .takeFootnote?.(getAttribute(attributes, 'id') ?? '')
           .forEach(block => this.story.deferBlock(block));
+        break;
+      case 'altChunk':
+        this.options
+          .takeEmbeddedPage?.(getAttribute(attributes, 'id') ?? '')
+          .forEach(block => this.story.table.write(block));
         break;
       case 'endnoteReference':
         this.run.hasNoteReference = true;

@@ -36,7 +36,7 @@ async function readContentDocument(
 }
 
 export const importEpub: FormatImporter = async (bytes, context) => {
-  const archive = await Archive.open(bytes, context);
+  const archive = new Archive(bytes, context);
   await checkEncryption(archive);
   const epubPackage = await readPackage(archive);
   // Books often list a cover or an advertisement that was removed from the archive.

@@ -23,6 +23,7 @@ export type ElementRole =
   | 'style'
   | 'lineBreak'
   | 'line'
+  | 'floating'
   | 'image'
   | 'code'
   | 'control'
@@ -149,8 +150,8 @@ export function classifyElement(
   if (tagRole === 'inline' || tagRole === 'link') {
     if (traits.includes('superscript')) return tagRole === 'link' ? 'noteReference' : 'superscript';
     if (traits.includes('subscript')) return 'subscript';
-    // A floating block is a drop cap, which belongs to its word.
-    if (traits.includes('block') && !traits.includes('floating')) return 'line';
+    if (traits.includes('floating')) return 'floating';
+    if (traits.includes('block')) return 'line';
   }
   return tagRole;
 }

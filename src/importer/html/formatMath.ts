@@ -8,7 +8,7 @@ const INVISIBLE_OPERATOR = /[\u2062-\u2064]/;
 const RELATION = /^[=<>≤≥≠≈≡→∈]$/;
 
 function groupOperand(text: string): string {
-  return /[\s+\-−×·⋅/=±]/.test(text) ? `(${text})` : text;
+  return /[\s+\-−×·⋅/=±]|\d[a-zα-ω]/.test(text) ? `(${text})` : text;
 }
 
 /** Writes an operand in linear notation, so that ½ does not become 12. */

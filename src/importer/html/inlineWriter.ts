@@ -27,6 +27,8 @@ const MATH_OPERANDS = new Map<string, readonly (MathOperand | null)[]>([
 ]);
 /** The `alt` text of an illustrated initial, which is the first letter of a word. */
 const INITIAL_LETTER = /^["“‘«]?[A-ZÀ-Þ]$/;
+/** Floating text stands apart from the text beside it, unless it is the start of a word. */
+const DROP_CAP = /^["“‘«„¿¡—]{0,2}\s?[A-ZÀ-ÞĀ-ӿ\u3040-\u9fff]?['’]?$/;
 
 /** Writes the text of inline elements, without note references and page numbers. */
 export class InlineWriter {
@@ -47,6 +49,8 @@ export class InlineWriter {
       case 'line':
         this.endLine();
         return () => this.endLine();
+      case 'floating':
+        return this.transformContent(text => (DROP_CAP.test(text) ? text : ` ${text} `));
       case 'image':
         if (INITIAL_LETTER.test(attributes.alt ?? '') && !this.buffer.hasLineText) {
           this.buffer.append(attributes.alt ?? '');

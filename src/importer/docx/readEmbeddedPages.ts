@@ -1,0 +1,55 @@
+import type {Archive} from '../archive/archive';
+import {checkLimit, MAX_HELD_CHAR_COUNT} from '../archive/limits';
+import {decodePercentEscapes} from '../archive/paths';
+import type {ImportContext, RawBlock} from '../formatImporter';
+import {parseHtml} from '../html/parseHtml';
+import type {Relationship} from './readRelationships';
+
+const MAX_PAGE_CHAR_COUNT = 16 * 1024 * 1024;
+const PAGE_PATH = /\.(?:x?html?|mht(?:ml)?)$/i;
+const MIME_BOUNDARY = /boundary="?([^"\r\n]+)/i;
+
+/** Returns the HTML part of a MIME web archive. */
+function extractHtmlPart(mhtml: string): string {
+  const boundary = MIME_BOUNDARY.exec(mhtml)?.[1];
+  const parts = boundary ? mhtml.split(`--${boundary}`).slice(1) : [mhtml];
+  const part = parts.find(text => /^content-type: *text\/html/im.test(text)) ?? '';
+  const headerEnd = Math.max(0, part.search(/\r?\n\r?\n/));
+  const body = part.slice(headerEnd);
+  if (!/quoted-printable/i.test(part.slice(0, headerEnd))) {
+    return body;
+  }
+  return body
+    .replace(/[=]\r?\n/g, '')
+    .replace(/(?:=[0-9A-F]{2})+/g, escapes => decodePercentEscapes(escapes.replace(/[=]/g, '%')));
+}
+
+/**
+ * Returns the blocks of each HTML page that the document embeds (`altChunk`), by relationship id.
+ * Web applications export whole documents this way, and Word converts them on opening.
+ */
+export async function readEmbeddedPages(
+  archive: Archive,
+  relationships: readonly Relationship[],
+  context: ImportContext,
+): Promise<Map<string, RawBlock[]>> {
+  const blocksById = new Map<string, RawBlock[]>();
+  let charCount = 0;
+  for (const {id, type, path} of relationships) {
+    if (type === 'aFChunk' && PAGE_PATH.test(path)) {
+      const text = await archive.readText(path, MAX_PAGE_CHAR_COUNT);
+      const blocks: RawBlock[] = [];
+      await parseHtml(/^\s*MIME-Version:/i.test(text) ? extractHtmlPart(text) : text, {
+        addBlock(block) {
+          blocks.push(block);
+          charCount += block.text.length;
+          checkLimit('embedded page character count', charCount, MAX_HELD_CHAR_COUNT);
+        },
+        isFull: () => false,
+        checkpoint: () => context.checkpoint(0),
+      });
+      blocksById.set(id, blocks);
+    }
+  }
+  return blocksById;
+}
