@@ -52,7 +52,9 @@ module.exports = {
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     'no-bitwise': 'off',
-    'no-void': ['error', {allowAsStatement: true}],
+    'no-void': 'off',
+    // Allows `const Row = memo(function Row() {})`, which names the component in stack traces.
+    '@typescript-eslint/no-shadow': ['error', {ignoreOnInitialization: true}],
   },
   overrides: [
     {

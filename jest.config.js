@@ -6,8 +6,7 @@ const LOGIC_DIRECTORIES = ['domain', 'importer', 'exporter', 'storage', 'scripts
 const sharedConfig = {
   // Many dependencies publish only ES modules or untranspiled React Native source.
   transformIgnorePatterns: [
-    '/generated/',
-    'node_modules/(?!(@?react-native|@react-navigation|@legendapp|@dr.pogodin|@sayem314|@exodus|pdfjs-dist|marked|htmlparser2|dom|entities|uuid|immer|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@legendapp|@dr.pogodin|@sayem314|@exodus|pdfjs-dist|marked|htmlparser2|dom|entities|uuid|iconv-lite|immer|standard-navigation))',
   ],
   transform: {
     '\\.(js|mjs|ts|tsx)$': 'babel-jest',
