@@ -3,7 +3,7 @@ import {ImportError} from '../../domain/errors';
 import type {ImportContext} from '../formatImporter';
 import {getDeclaredEncoding} from '../html/getDeclaredEncoding';
 import {createChunkReader} from './createChunkReader';
-import {checkLimit, MAX_INFLATED_BYTE_COUNT} from './limits';
+import {checkLimit, MAX_EXCESS_BYTE_COUNT, MAX_INFLATED_BYTE_COUNT} from './limits';
 import {normalizeEntryName} from './paths';
 import {readZipDirectory, type ZipEntry} from './readZipDirectory';
 
@@ -53,9 +53,8 @@ export class Archive {
     let entryByteCount = 0;
     for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
       entryByteCount += chunk.length;
-      // An entry that outgrows its declared size would otherwise evade the limit.
-      checkLimit('inflated entry size', entryByteCount, entry.inflatedSize);
-      decoder ??= new TextDecoder(getDeclaredEncoding(chunk) ?? 'utf-8');
+      checkLimit('inflated entry size', entryByteCount, entry.inflatedSize + MAX_EXCESS_BYTE_COUNT);
+      decoder ??= new TextDecoder(getDeclaredEncoding(chunk, 'xml') ?? 'utf-8');
       await onText(decoder.decode(chunk, {stream: true}));
       this.readContentByteCount += chunk.length;
       await this.context.checkpoint(this.getProgress());

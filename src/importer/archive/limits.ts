@@ -3,6 +3,11 @@ import {ImportError} from '../../domain/errors';
 export const MAX_ENTRY_COUNT = 10_000;
 /** The sum over the entries that are read. Images and fonts are not read. */
 export const MAX_INFLATED_BYTE_COUNT = 128 * 1024 * 1024;
+/**
+ * How far an entry may outgrow its declared size before it counts as evading the size limit.
+ * A smaller excess is damage, which JSZip reports at the end of the entry.
+ */
+export const MAX_EXCESS_BYTE_COUNT = 1024 * 1024;
 /** Footnotes and embedded pages are held in memory until the text that refers to them is read. */
 export const MAX_HELD_CHAR_COUNT = 8_000_000;
 export const MAX_XML_DEPTH = 1_000;

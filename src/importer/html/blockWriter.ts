@@ -8,6 +8,8 @@ import {TableWriter} from './tableWriter';
 
 const MAX_HEADING_LEVEL = 6;
 const DEFAULT_ARIA_LEVEL = 2;
+/** A CR at the end of a chunk may be the first half of a CRLF. */
+const LINE_END = /\n|\r(?=[^\n])/;
 
 /** What the enclosing block elements say about the text inside them. */
 interface BlockScope {
@@ -57,7 +59,7 @@ export class BlockWriter {
   appendText(text: string): void {
     const {buffer} = this.inline;
     if (this.scope.isPreformatted) {
-      text.split('\n').forEach((line, index) => {
+      text.split(LINE_END).forEach((line, index) => {
         if (index > 0) {
           buffer.breakLine();
         }

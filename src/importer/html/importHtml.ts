@@ -4,4 +4,4 @@ import {getDeclaredEncoding} from './getDeclaredEncoding';
 import {parseHtmlChunks} from './parseHtml';
 
 export const importHtml: FormatImporter = (bytes, context) =>
-  parseHtmlChunks(decodeTextChunks(bytes, getDeclaredEncoding(bytes)), context);
+  parseHtmlChunks(decodeTextChunks(bytes, getDeclaredEncoding(bytes, 'html')), context);

@@ -15,14 +15,16 @@ const MIN_WRAPPED_CJK_CHAR_COUNT = 25;
 
 const CJK_CHAR = /[\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff60]/;
 const CJK_LINE_WRAP = new RegExp(
-  `(${CJK_CHAR.source})[ \\t]*\\r?\\n[ \\t]*(?=${CJK_CHAR.source})`,
+  `(${CJK_CHAR.source})[ \\t]*(?:\\r\\n?|\\n)[ \\t]*(?=${CJK_CHAR.source})`,
   'g',
 );
 const SENTENCE_END = /[.!?:…。！？：]["'”’»«)」』）]*$/;
 
 /** Removes source line ends between Chinese or Japanese characters, where they are no space. */
 export function removeCjkLineWraps(text: string): string {
-  return text.includes('\n') && CJK_CHAR.test(text) ? text.replace(CJK_LINE_WRAP, '$1') : text;
+  return (text.includes('\n') || text.includes('\r')) && CJK_CHAR.test(text)
+    ? text.replace(CJK_LINE_WRAP, '$1')
+    : text;
 }
 
 /** True if `line` stops inside a sentence. */

@@ -3,6 +3,7 @@ import {Archive} from '../../../src/importer/archive/archive';
 import {detectArchiveFormat} from '../../../src/importer/archive/detectArchiveFormat';
 import {
   MAX_ENTRY_COUNT,
+  MAX_EXCESS_BYTE_COUNT,
   MAX_INFLATED_BYTE_COUNT,
   MAX_XML_DEPTH,
 } from '../../../src/importer/archive/limits';
@@ -100,9 +101,16 @@ describe('refusals', () => {
     await expect(readEntry(zip)).rejects.toMatchObject({code: 'tooComplex'});
   });
 
-  test('an entry that outgrows its declared size is too complex', async () => {
-    const zip = setDeclaredSize(await buildZip({'a.txt': LONG_TEXT}), 'a.txt', 10);
-    await expect(readEntry(zip)).rejects.toMatchObject({code: 'tooComplex'});
+  test('an entry slightly over its declared size is corrupt', async () => {
+    const zip = setDeclaredSize(await buildZip({'a.txt': 'hello'}), 'a.txt', 4);
+    await expect(readEntry(zip)).rejects.toMatchObject({code: 'corrupt'});
+  });
+
+  test('an entry far over its declared size is too complex', async () => {
+    const zip = await buildZip({'a.txt': 'x'.repeat(MAX_EXCESS_BYTE_COUNT * 2)});
+    await expect(readEntry(setDeclaredSize(zip, 'a.txt', 4))).rejects.toMatchObject({
+      code: 'tooComplex',
+    });
   });
 
   test('an entry count past the limit is too complex', async () => {

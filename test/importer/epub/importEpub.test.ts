@@ -100,6 +100,7 @@ describe('content', () => {
     ['windows-1251', '<?xml version="1.0" encoding="windows-1251"?>\xea\xed\xe8\xe3\xe0', 'latin1'],
     ['UTF-16', '\ufeff<?xml version="1.0" encoding="UTF-16"?>книга', 'utf16le'],
     ['UTF-8 that is declared as UTF-16', '<?xml version="1.0" encoding="UTF-16"?>книга', 'utf8'],
+    ['XML with an outdated meta', '<?xml version="1.0"?><meta charset="latin1"/>книга', 'utf8'],
   ] as const)('decodes %s', async (_name, content, bufferEncoding) => {
     const entries = {'OPS/chapter-1.xhtml': Buffer.from(content, bufferEncoding)};
     expect(await readEpub({chapters: [''], entries})).toEqual(['книга']);

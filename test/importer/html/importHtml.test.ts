@@ -51,6 +51,7 @@ describe('line breaks', () => {
       `${longLine}<br>Ann to<br>us.`,
       [`${longLine} Ann to us.`],
     ],
+    ['every line ending counts in pre', '<pre>a\rb\r\nc</pre>', ['a', 'b', 'c']],
     ['short lines of pre stay apart', '<pre>let a\nlet b</pre>', ['let a', 'let b']],
     ['wrapped prose in pre joins', `<pre>${longLine}\nthe note.</pre>`, [`${longLine} the note.`]],
     ['code lines never join', `<pre><code>${longLine}\nend</code></pre>`, [longLine, 'end']],
@@ -159,6 +160,7 @@ describe('styled spans', () => {
       '<style>.l{display:block}</style><span class=l>One</span><span class=l>Two</span>',
       ['One', 'Two'],
     ],
+    ['other floating text is apart', '<span style="float:left">31</span>Verse', ['31 Verse']],
     [
       'a floating initial joins its word',
       '<span style="display:block;float:left">O</span>nce',
