@@ -16,7 +16,7 @@ export const PREVIEW_OPTIONS = {
   network: {label: 'Connectivity', choices: ['online', 'offline']},
   billing: {
     label: 'Store',
-    choices: ['normal', 'slow', 'unreachable', 'cancels', 'declines', 'pending'],
+    choices: ['normal', 'slow', 'unreachable', 'cancels', 'declines', 'pending', 'refunds'],
   },
   ads: {label: 'Ads', choices: ['normal', 'slow', 'fails', 'none']},
 };

@@ -15,6 +15,7 @@ import {ReaderPage} from '../page/ReaderPage/ReaderPage';
 import {RsvpPage} from '../page/RsvpPage/RsvpPage';
 import {SettingsPage} from '../page/SettingsPage/SettingsPage';
 import {useStores} from '../store/AppContext';
+import {useEntitlementChecks} from '../store/useEntitlementChecks';
 import type {StackParamList, TabParamList} from './routes';
 import {TabBar} from './TabBar';
 import {useIncomingShares} from './useIncomingShares';
@@ -40,6 +41,7 @@ export function AppNavigator() {
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const isMotionReduced = useReducedMotion();
   const {recoveredDraft} = useStores();
+  useEntitlementChecks();
   useIncomingShares(navigationRef);
   useInterstitialOnReaderExit(navigationRef);
 

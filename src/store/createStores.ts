@@ -7,7 +7,9 @@ import {createDraftRepository} from '../storage/draftRepository';
 import {openContent} from '../storage/openContent';
 import {checkSchemaVersion} from '../storage/schemaVersion';
 import {loadSettings} from '../storage/settingsRepository';
+import {createAdPresenter} from './adPresenter';
 import {createDocumentImporter} from './documentImporter';
+import {createEntitlementStore} from './entitlementStore';
 import {createLibraryStore} from './libraryStore';
 import {getSaveErrorKey} from './saveError';
 import {createSettingsStore} from './settingsStore';
@@ -40,6 +42,8 @@ export async function createStores(services: Services) {
   }
 
   const settings = createSettingsStore(storage, storedSettings, showSaveError);
+  const entitlements = createEntitlementStore(services, settings);
+  const adPresenter = createAdPresenter(services, settings, entitlements);
 
   // The Reader, RSVP and export show the same document, so they share its loaded chunks.
   let openedContent: {revision: string; content: DocumentContent} | null = null;
@@ -56,6 +60,8 @@ export async function createStores(services: Services) {
   return {
     library,
     settings,
+    entitlements,
+    adPresenter,
     toasts,
     importer,
     drafts,

@@ -3,7 +3,7 @@ import {createCheckpoint, type TaskOptions} from '../domain/checkpoint';
 import {createId} from '../domain/createId';
 import {type Document, MAX_FILE_BYTE_COUNT, type ParsedText} from '../domain/document';
 import type {Draft} from '../domain/draft';
-import {ImportError} from '../domain/errors';
+import {CancelledError, ImportError} from '../domain/errors';
 import {getDefaultTitle, normalizeTitle} from '../domain/title';
 import {parseFile} from '../importer/parseFile';
 import {parseTypedText} from '../importer/parseTypedText';
@@ -112,6 +112,11 @@ export function createDocumentImporter(
     const id = createId();
     const source = {id, title: title ?? '', sourceFormat, originalFileName: name, sourceHash};
     await saveDocument(source, parsedText, stagedFile, options);
+    if (options.signal?.aborted) {
+      // The abort came during the last write, which cannot be stopped.
+      await library.getState().deleteDocument(id);
+      throw new CancelledError();
+    }
     return {documentId: id, isDuplicate: false};
   }
 

@@ -44,7 +44,8 @@ export const createRowStyles = ({colors, textScale}: Theme) =>
     },
     progress: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     percentage: {minWidth: 38 * textScale, textAlign: 'right', fontVariant: ['tabular-nums']},
-    swipeActions: {flexDirection: 'row'},
+    // The margin keeps the actions' color from bleeding around the closed row's edge.
+    swipeActions: {flexDirection: 'row', margin: 1},
     swipeAction: {
       minWidth: 80,
       alignItems: 'center',
