@@ -9,11 +9,14 @@ export interface EntitlementState {
   entitlement: Entitlement | null;
   /** True on a new installation until a check ends, since the user may already own a product. */
   isAwaitingFirstCheck: boolean;
+  /** The product whose purchase sheet is open. */
+  purchasingProductType: ProductType | null;
   /** The product whose payment awaits approval. */
   pendingProductType: ProductType | null;
   /** Never rejects: a failed check keeps the cached value. */
   checkEntitlement(): Promise<void>;
   receiveEntitlement(entitlement: Entitlement): void;
+  /** Does nothing while another purchase runs. */
   purchase(product: Product): Promise<void>;
   /** Resolves with whether the account owns a product. */
   restore(): Promise<boolean>;
@@ -68,6 +71,7 @@ export function createEntitlementStore(
     return {
       entitlement: null,
       isAwaitingFirstCheck: settings.getState().entitlementCheckedAt === null,
+      purchasingProductType: null,
       pendingProductType: null,
 
       async checkEntitlement() {
@@ -80,6 +84,10 @@ export function createEntitlementStore(
       receiveEntitlement: entitlement => applyEntitlement(entitlement, ++lastSequenceNumber),
 
       async purchase({id, type}) {
+        if (get().purchasingProductType !== null) {
+          return;
+        }
+        set({purchasingProductType: type, pendingProductType: null});
         try {
           get().receiveEntitlement(await billing.purchase(id));
         } catch (error) {
@@ -87,6 +95,8 @@ export function createEntitlementStore(
             set({pendingProductType: type});
           }
           throw error;
+        } finally {
+          set({purchasingProductType: null});
         }
       },
 

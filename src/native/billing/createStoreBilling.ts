@@ -5,6 +5,7 @@ import {
   getAvailablePurchases,
   initConnection,
   type Purchase,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   restorePurchases,
 } from 'react-native-iap';
@@ -85,18 +86,23 @@ export function createStoreBilling(clock: Clock = systemClock): BillingService {
     return toEntitlement([...listedPurchases, purchase], clock.getEpochMs());
   }
 
-  async function purchaseProduct(productId: string): Promise<Entitlement> {
-    const purchase = await runPurchaseFlow(productId, clock);
-    const entitlement = await (purchase ? queryEntitlementWith(purchase) : queryEntitlement());
-    if (
-      entitlement.productType !== 'lifetime' &&
-      entitlement.productType !== findProductType(productId)
-    ) {
-      throw new BillingError('purchaseDeclined');
+  /** Without a transaction, the list of purchases tells whether the user has the product. */
+  async function queryPurchaseResult(productId: string): Promise<Entitlement> {
+    const purchases = await queryPurchases();
+    const purchase = purchases.find(candidate => candidate.productId === productId);
+    if (purchase?.purchaseState !== 'purchased') {
+      throw new BillingError(purchase ? 'purchasePending' : 'purchaseDeclined');
     }
-    return entitlement;
+    return toEntitlement(purchases, clock.getEpochMs());
   }
 
+  async function purchaseProduct(productId: string): Promise<Entitlement> {
+    const purchase = await runPurchaseFlow(productId, clock);
+    return purchase ? queryEntitlementWith(purchase) : queryPurchaseResult(productId);
+  }
+
+  // The bridges buffer errors while there is no listener, and would pass them to the next purchase.
+  purchaseErrorListener(() => {});
   purchaseUpdatedListener(async purchase => {
     finishPurchase(purchase);
     const entitlement = await queryEntitlementWith(purchase);
