@@ -1,10 +1,11 @@
-import {Screen} from '../../component/Screen';
-import {TopBar} from '../../component/TopBar';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {DocumentLoader} from '../../component/DocumentLoader';
+import {ExportFlow} from './components/ExportFlow';
 
-export function ExportPage() {
+export function ExportPage({route}: StaticScreenProps<{documentId: string}>) {
   return (
-    <Screen>
-      <TopBar />
-    </Screen>
+    <DocumentLoader documentId={route.params.documentId}>
+      {loadedDocument => <ExportFlow {...loadedDocument} />}
+    </DocumentLoader>
   );
 }
