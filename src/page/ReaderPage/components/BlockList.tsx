@@ -1,0 +1,81 @@
+import {LegendList} from '@legendapp/list/react-native';
+import {memo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layoutStyles} from '../../../component/styles/layoutStyles';
+import {useReader, useReaderSession} from '../hooks/ReaderContext';
+import {useListAlignment} from '../hooks/useListAlignment';
+import type {ReadingLayout} from '../hooks/useReadingLayout';
+import {getBlockKey} from '../hooks/useScrollTracking';
+import {type BlockHandlers, BlockRow} from './BlockRow';
+import {BlockText} from './BlockText';
+import {ClosingMark} from './ClosingMark';
+
+const DRAW_DISTANCE = 500;
+const ESTIMATED_LINE_COUNT = 6;
+
+interface BlockListProps {
+  layout: ReadingLayout;
+  handlers: BlockHandlers;
+}
+
+/** Opens at the current position. A jump remounts it, since only the initial scroll is exact. */
+export const BlockList = memo(function BlockList({layout, handlers}: BlockListProps) {
+  const {blockCount} = useReaderSession().content;
+  const blocks = useReader(state => state.blocks);
+  const alignment = useListAlignment(layout);
+  const {listRef, initialScroll, probePosition} = alignment;
+  const [isScrollable, setIsScrollable] = useState(true);
+  const lastBlock = blocks[blocks.length - 1];
+
+  return (
+    <View testID="reader-list" onLayout={alignment.detectResize} style={layoutStyles.fill}>
+      {initialScroll && (
+        <LegendList
+          ref={listRef}
+          data={blocks}
+          extraData={layout}
+          keyExtractor={getBlockKey}
+          renderItem={({item}) => <BlockRow block={item} layout={layout} handlers={handlers} />}
+          recycleItems={false}
+          estimatedItemSize={layout.rows.paragraph.lineHeight * ESTIMATED_LINE_COUNT}
+          drawDistance={DRAW_DISTANCE}
+          initialScrollIndex={initialScroll}
+          maintainVisibleContentPosition
+          // The indicator would show the place within the loaded chunks, not within the document.
+          showsVerticalScrollIndicator={false}
+          ListHeaderComponent={<View style={{height: layout.readingLineTop}} />}
+          estimatedHeaderSize={layout.readingLineTop}
+          ListFooterComponent={
+            lastBlock?.index === blockCount - 1 ? (
+              <ClosingMark lastBlock={lastBlock} layout={layout} isScrollable={isScrollable} />
+            ) : null
+          }
+          onReady={() => {
+            alignment.startTracking();
+            const list = listRef.current?.getState();
+            setIsScrollable(!list || list.contentLength > list.scrollLength);
+          }}
+          onScroll={alignment.trackScroll}
+          style={layoutStyles.fill}
+        />
+      )}
+      {probePosition && (
+        <View
+          aria-hidden
+          testID="line-probe"
+          onLayout={alignment.alignToProbe}
+          style={styles.probe}>
+          <BlockText
+            block={probePosition.block}
+            layout={layout}
+            textEnd={probePosition.range.end}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  probe: {position: 'absolute', left: 0, right: 0, opacity: 0, pointerEvents: 'none'},
+});

@@ -1,0 +1,20 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useReader} from '../hooks/ReaderContext';
+import {useReadingLayout} from '../hooks/useReadingLayout';
+import {BlockList} from './BlockList';
+import type {BlockHandlers} from './BlockRow';
+import {LineFocusMask} from './LineFocusMask';
+
+export const ReadingArea = memo(function ReadingArea({handlers}: {handlers: BlockHandlers}) {
+  const layout = useReadingLayout();
+  const jumpCount = useReader(state => state.jumpCount);
+  return (
+    <View style={styles.area}>
+      <BlockList key={jumpCount} layout={layout} handlers={handlers} />
+      {layout.hasLineFocus && <LineFocusMask layout={layout} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({area: {flex: 1, overflow: 'hidden'}});
