@@ -41,6 +41,10 @@ async function main(): Promise<void> {
   }
   // Libraries log to standard output, which is reserved for results.
   console.log = console.info = console.debug = console.error;
+  // A stray rejection inside a library is not fatal on the phone, and must not end the run here.
+  process.on('unhandledRejection', reason =>
+    console.error(`Unhandled rejection: ${String(reason)}`),
+  );
   // npm runs a script in the project directory, and names the caller's directory in INIT_CWD.
   const workingDirectory = process.env.INIT_CWD ?? process.cwd();
   const extractor = values.engine === 'hermes' ? await createHermesExtractor() : extractFile;

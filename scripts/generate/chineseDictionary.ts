@@ -5,8 +5,15 @@ import path from 'node:path';
 import {Converter} from 'opencc-js';
 import type {SerializedChineseDictionary} from '../../src/domain/text/chineseDictionary';
 
-const OUTPUT_PATH = path.join(__dirname, '../../src/domain/text/generated/chineseDictionary.json');
-/** Two thirds of jieba's entries are rarer than this, and add size but little accuracy. */
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/domain/text/generated');
+const PACKAGE_DIRECTORY = path.join(__dirname, '../../node_modules');
+const LICENSE_PATHS = [
+  '@node-rs/jieba/LICENSE',
+  'opencc-js/LICENSE',
+  'opencc-js/THIRD_PARTY_LICENSES.md',
+  'opencc-js/LICENSES/Apache-2.0.txt',
+];
+/** Three fifths of jieba's entries are rarer than this, and add size but little accuracy. */
 const MIN_FREQUENCY = 5;
 const WORD_PATTERN = /^[\u3400-\u9fff]{1,7}$/;
 const FIRST_HAN_CODE_UNIT = 0x3400;
@@ -86,5 +93,16 @@ function createDictionary(): SerializedChineseDictionary {
   };
 }
 
-mkdirSync(path.dirname(OUTPUT_PATH), {recursive: true});
-writeFileSync(OUTPUT_PATH, JSON.stringify(createDictionary()));
+function readLicenses(): string {
+  return LICENSE_PATHS.map(
+    licensePath =>
+      `${licensePath}\n\n${readFileSync(path.join(PACKAGE_DIRECTORY, licensePath), 'utf8')}`,
+  ).join('\n');
+}
+
+mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+writeFileSync(
+  path.join(OUTPUT_DIRECTORY, 'chineseDictionary.json'),
+  JSON.stringify(createDictionary()),
+);
+writeFileSync(path.join(OUTPUT_DIRECTORY, 'LICENSE'), readLicenses());

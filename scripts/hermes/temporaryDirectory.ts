@@ -2,13 +2,13 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-/** Runs `use` with a new directory, and deletes the directory afterwards. */
+/** Runs `callback` with a new directory, and deletes the directory afterwards. */
 export async function withTemporaryDirectory<Result>(
-  use: (directory: string) => Promise<Result>,
+  callback: (directory: string) => Promise<Result>,
 ): Promise<Result> {
   const directory = await mkdtemp(path.join(tmpdir(), 'fovea-'));
   try {
-    return await use(directory);
+    return await callback(directory);
   } finally {
     await rm(directory, {recursive: true, force: true});
   }

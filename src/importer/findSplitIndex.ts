@@ -7,7 +7,7 @@ const SENTENCE_MARKS = ['.', '!', '?', '…', '。', '！', '？', '।'];
  * a short title ("Mr."), or before a lower-case letter, does not end a sentence.
  */
 const SENTENCE_END_PATTERN =
-  /(?:[!?…।]|\.(?<!\b(?:[A-Za-z]|[A-Z][a-z]{1,2})\.))(?:["'”’“«)\]]|\s?»(?= ))*(?= [^a-z»])|[。！？]+[”’」』）》]*/y;
+  /(?:[!?…।]|\.(?<!\b(?:[A-Za-z]|[A-Z][a-z]{1,2})\.))(?:["'”’“«)\]]|\s?»(?= ))*(?= [^a-z»])|[。！？](?![。！？])[”’」』）》]*/y;
 /** Bounds the search for a character boundary in a run of combining marks. */
 const MAX_EXTENDER_COUNT = 32;
 

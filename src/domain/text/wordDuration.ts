@@ -50,6 +50,11 @@ export function getDurationFactor(text: string, word: Word): number {
   );
 }
 
+/** True if the last mark after `word` can end a sentence. The word may still be an abbreviation. */
+export function hasSentenceMark(text: string, word: Word): boolean {
+  return getPunctuationFactor(text, word.coreEnd, word.end) === SENTENCE_FACTOR;
+}
+
 /** Counts and times the words of `text` without allocating them. */
 export function measureWords(text: string): WordMeasurement {
   let wordCount = 0;

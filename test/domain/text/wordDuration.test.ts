@@ -1,5 +1,9 @@
 import {tokenizeWords} from '../../../src/domain/text/tokenizer';
-import {getDurationFactor, measureWords} from '../../../src/domain/text/wordDuration';
+import {
+  getDurationFactor,
+  hasSentenceMark,
+  measureWords,
+} from '../../../src/domain/text/wordDuration';
 
 const getFactors = (text: string) => tokenizeWords(text).map(word => getDurationFactor(text, word));
 
@@ -48,4 +52,13 @@ test('the punctuation and long-word factors multiply', () => {
 
 test('measureWords counts the words and sums their factors', () => {
   expect(measureWords('Yes, it is.')).toEqual({wordCount: 3, totalDurationFactor: 4.5});
+});
+
+test('hasSentenceMark is true only after a sentence mark', () => {
+  const text = 'Yes, extraordinarily so!”';
+  expect(tokenizeWords(text).map(word => hasSentenceMark(text, word))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });
