@@ -49,6 +49,7 @@ export class Archive {
     this.inflatedByteCount += entry.inflatedSize;
     checkInflatedSize(this.inflatedByteCount);
     const readChunk = await createChunkReader(this.bytes, entry);
+    await this.context.checkpoint(this.getProgress());
     let decoder: InstanceType<typeof TextDecoder> | undefined;
     let entryByteCount = 0;
     for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
