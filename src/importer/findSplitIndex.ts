@@ -1,28 +1,23 @@
 import {CharacterClass, getCharacterClass} from '../domain/text/characterClass';
+import {isSentenceEnd} from '../domain/text/sentenceEnd';
+import {tokenizeWords} from '../domain/text/tokenizer';
 import {truncateText} from '../domain/truncateText';
 
-const SENTENCE_MARKS = ['.', '!', '?', '…', '。', '！', '？', '।'];
-/**
- * Matches from a sentence mark to the end of its closing quotes. A full stop after an initial or
- * a short title ("Mr."), or before a lower-case letter, does not end a sentence.
- */
-const SENTENCE_END_PATTERN =
-  /(?:[!?…।]|\.(?<!\b(?:[A-Za-z]|[A-Z][a-z]{1,2})\.))(?:["'”’“«)\]]|\s?»(?= ))*(?= [^a-z»])|[。！？](?![。！？])[”’」』）》]*/y;
+/** Reaches the start of the word after the limit, which decides whether a sentence ends there. */
+const LOOKAHEAD_CHAR_COUNT = 32;
 /** Bounds the search for a character boundary in a run of combining marks. */
 const MAX_EXTENDER_COUNT = 32;
 
 function findLastSentenceEnd(text: string, maxLength: number): number {
-  let lastEnd = 0;
-  for (const mark of SENTENCE_MARKS) {
-    let markIndex = text.lastIndexOf(mark, maxLength - 1);
-    for (; markIndex > lastEnd; markIndex = text.lastIndexOf(mark, markIndex - 1)) {
-      SENTENCE_END_PATTERN.lastIndex = markIndex;
-      if (SENTENCE_END_PATTERN.test(text) && SENTENCE_END_PATTERN.lastIndex <= maxLength) {
-        lastEnd = SENTENCE_END_PATTERN.lastIndex;
-      }
+  const prefix = text.slice(0, maxLength + LOOKAHEAD_CHAR_COUNT);
+  const words = tokenizeWords(prefix);
+  for (let wordOffset = words.length - 2; wordOffset >= 0; wordOffset--) {
+    const {end} = words[wordOffset]!;
+    if (end <= maxLength && isSentenceEnd(prefix, words, wordOffset)) {
+      return end;
     }
   }
-  return lastEnd;
+  return 0;
 }
 
 /** Returns the last index up to `maxLength` that is not inside a character or a surrogate pair. */
