@@ -10,6 +10,9 @@ import {withPdfDocument} from './pdfjs/withPdfDocument';
 /** Bounds both memory and the pages that are read past the character cap. */
 const MAX_BATCH_PAGE_COUNT = 64;
 
+/** pdf.js walks the page tree for each page, which is quadratic in a flat tree. */
+const MAX_PAGE_COUNT = 10_000;
+
 interface DocumentInfo {
   Title?: string;
   EncryptFilterName?: string | null;
@@ -24,10 +27,13 @@ async function importDocument(
     throw new ImportError('protected', 'PDF has an encryption dictionary');
   }
   const pageCount = document.numPages;
+  if (pageCount > MAX_PAGE_COUNT) {
+    throw new ImportError('tooComplex', `pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  }
   // Equal batches: a short last one would have too few pages to reveal its running headers.
   const batchPageCount = Math.ceil(pageCount / Math.ceil(pageCount / MAX_BATCH_PAGE_COUNT));
   let readPageCount = 0;
-  let textlessPageCount = 0;
+
   const checkpoint = () => context.checkpoint(readPageCount / pageCount);
   const analyzer = new LayoutAnalyzer({addBlock: context.addBlock, checkpoint});
   const outline = await readOutline(document, checkpoint);
@@ -36,14 +42,14 @@ async function importDocument(
     const pageProxy = await document.getPage(readPageCount + 1);
     const page = await readPage(pageProxy, checkpoint);
     analyzer.addPage(page, (pageProxy.ref && outline.get(pageProxy.ref.num)) ?? []);
-    textlessPageCount += page.content.length === 0 ? 1 : 0;
+
     readPageCount++;
     if (readPageCount % batchPageCount === 0 || readPageCount === pageCount) {
       await analyzer.flushBatch(readPageCount === pageCount);
     }
     await checkpoint();
   }
-  return {title: info.Title, textlessPageCount};
+  return {title: info.Title, textlessPageCount: analyzer.textlessPageCount};
 }
 
 export const importPdf: FormatImporter = (bytes, context) =>

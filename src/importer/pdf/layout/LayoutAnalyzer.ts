@@ -26,6 +26,9 @@ export interface LayoutOutput {
  * the body font and the spelling of a broken word show only across many pages.
  */
 export class LayoutAnalyzer {
+  /** Pages with no text besides a running header or a page number. */
+  textlessPageCount = 0;
+
   private readonly bodyStyleEstimator = new BodyStyleEstimator();
   private readonly vocabulary = new Vocabulary();
   private readonly headingClassifier = new HeadingClassifier();
@@ -51,10 +54,12 @@ export class LayoutAnalyzer {
     const pageParagraphs = [this.heldParagraphs];
     for (const page of pages) {
       await this.output.checkpoint();
-      for (const segments of [page.content, ...page.sidewaysContent]) {
+      const paragraphs = [page.content, ...page.sidewaysContent].flatMap(segments => {
         const bodySegments = segments.filter(segment => !runningHeaders.has(segment));
-        pageParagraphs.push(this.findParagraphs(bodySegments, page, body));
-      }
+        return this.findParagraphs(bodySegments, page, body);
+      });
+      this.textlessPageCount += paragraphs.length === 0 ? 1 : 0;
+      pageParagraphs.push(paragraphs);
     }
     const paragraphs = joinContinuations(pageParagraphs.flat());
     const lastClosedPage = isLastBatch ? Infinity : pages.at(-1)!.pageNumber - MAX_PAGE_DISTANCE;

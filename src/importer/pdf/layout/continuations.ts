@@ -1,5 +1,5 @@
 import {startsLowerCase} from '../../txt/line';
-import {hasSameFontSize, type Line, type Paragraph} from './model';
+import {hasSameFontSize, isSmallerThan, type Line, type Paragraph} from './model';
 import {endsSentence, isCaption, startsWithListMarker} from './textPatterns';
 
 /** A full-page figure may lie between the two parts of a paragraph. */
@@ -9,6 +9,15 @@ const MAX_SKIPPED_COUNT = 150;
 const MAX_LINE_COUNT = 2_000;
 /** Shorter text without a sentence end is a label in a figure. */
 const MAX_LABEL_CHAR_COUNT = 30;
+
+const WIDTH_TOLERANCE = 0.25;
+
+interface Candidate {
+  index: number;
+  /** It starts in lower case after an unfinished sentence. */
+  isEvident: boolean;
+  isSameWidth: boolean;
+}
 
 function getLastLine({lines}: Paragraph): Line {
   return lines[lines.length - 1]!;
@@ -23,7 +32,7 @@ function isLabel({lines}: Paragraph): boolean {
 function isAside({lines}: Paragraph, lastLine: Line): boolean {
   const line = lines[0]!;
   return (
-    (line.fontSize < lastLine.fontSize && !hasSameFontSize(lastLine, line)) ||
+    isSmallerThan(line, lastLine) ||
     line.isNote ||
     line.isTabular ||
     (line.isMonospace && !lastLine.isMonospace) ||
@@ -49,43 +58,53 @@ function isInLaterColumn(candidate: Paragraph, paragraph: Paragraph): boolean {
   );
 }
 
-/** Returns the index of the paragraph, from `startIndex` on, that continues `paragraph`, or -1. */
-function findContinuation(
-  paragraph: Paragraph,
-  candidates: Paragraph[],
-  startIndex: number,
-): number {
+function hasSimilarWidth(first: Line, second: Line): boolean {
+  const width = first.right - first.left;
+  return Math.abs(second.right - second.left - width) <= WIDTH_TOLERANCE * width;
+}
+
+/** Returns the paragraphs that may hold the continuation of `paragraph`, in reading order. */
+function listCandidates(paragraph: Paragraph, following: Paragraph[]): Candidate[] {
   const lastLine = getLastLine(paragraph);
-  const isMidSentence = !endsSentence(lastLine.text);
-  const endIndex = Math.min(candidates.length, startIndex + MAX_SKIPPED_COUNT);
-  let hasSkippedText = false;
-  let hasSkippedCaption = false;
-  for (let index = startIndex; index < endIndex; index++) {
-    const candidate = candidates[index]!;
-    const {text} = candidate.lines[0]!;
-    if (candidate.pageNumber > paragraph.lastPageNumber + MAX_PAGE_DISTANCE) {
+  const candidates: Candidate[] = [];
+  let followsText = false;
+  let followsCaption = false;
+  for (let index = 0; index < following.length; index++) {
+    const other = following[index]!;
+    const maxPageDistance = followsText ? 1 : MAX_PAGE_DISTANCE;
+    if (other.pageNumber > paragraph.lastPageNumber + maxPageDistance) {
       break;
     }
-    if (mayContinue(candidate, lastLine)) {
-      const followsBreak = isInLaterColumn(candidate, paragraph) || hasSkippedCaption;
-      // Only a sentence that evidently goes on is followed past a sidebar or other running text.
-      const isEvident = isMidSentence && startsLowerCase(text);
-      const isAdjacent = index === startIndex;
-      const isJoined = followsBreak
-        ? (isEvident || !hasSkippedText) && (!isLabel(candidate) || (isAdjacent && isEvident))
-        : isAdjacent && isEvident;
-      if (isJoined) {
-        return index;
-      }
+    const {text} = other.lines[0]!;
+    const isEvident = !endsSentence(lastLine.text) && startsLowerCase(text);
+    // Within a column, only a figure interrupts a sentence. A displayed formula belongs to it.
+    const followsBreak = followsCaption || isInLaterColumn(other, paragraph);
+    const isPlausible = followsBreak && !isLabel(other) && (isEvident || !followsText);
+    if (mayContinue(other, lastLine) && (isPlausible || (index === 0 && isEvident))) {
+      candidates.push({index, isEvident, isSameWidth: hasSimilarWidth(lastLine, other.lines[0]!)});
     }
-    hasSkippedCaption ||= isCaption(text);
-    hasSkippedText ||= !isAside(candidate, lastLine);
-    const hasPassedNextPage = candidate.pageNumber > paragraph.lastPageNumber + 1;
-    if (hasSkippedText && (!isMidSentence || hasPassedNextPage)) {
+    const isText = !isAside(other, lastLine);
+    if (
+      isText &&
+      other.hasOpenEnd &&
+      !isLabel(other) &&
+      hasSimilarWidth(lastLine, getLastLine(other))
+    ) {
+      // What follows continues that paragraph, if any.
       break;
     }
+    followsText ||= isText;
+    followsCaption ||= isCaption(text);
   }
-  return -1;
+  return candidates;
+}
+
+/** Returns the index in `following` of the paragraph that continues `paragraph`, if any. */
+function findContinuation(paragraph: Paragraph, following: Paragraph[]): number | undefined {
+  const candidates = listCandidates(paragraph, following);
+  // Text of another width that starts with a capital is a sidebar if the sentence goes on later.
+  const likelyCandidate = candidates.find(({isEvident, isSameWidth}) => isEvident || isSameWidth);
+  return (likelyCandidate ?? candidates[0])?.index;
 }
 
 /**
@@ -97,11 +116,12 @@ export function joinContinuations(paragraphs: Paragraph[]): Paragraph[] {
   for (let index = 0; index < pending.length; index++) {
     let paragraph = pending[index]!;
     while (paragraph.hasOpenEnd && paragraph.lines.length < MAX_LINE_COUNT) {
-      const continuationIndex = findContinuation(paragraph, pending, index + 1);
-      if (continuationIndex < 0) {
+      const following = pending.slice(index + 1, index + 1 + MAX_SKIPPED_COUNT);
+      const offset = findContinuation(paragraph, following);
+      if (offset === undefined) {
         break;
       }
-      const {lines, lastPageNumber, hasOpenEnd} = pending.splice(continuationIndex, 1)[0]!;
+      const {lines, lastPageNumber, hasOpenEnd} = pending.splice(index + 1 + offset, 1)[0]!;
       paragraph = {...paragraph, lines: [...paragraph.lines, ...lines], lastPageNumber, hasOpenEnd};
     }
     pending[index] = paragraph;

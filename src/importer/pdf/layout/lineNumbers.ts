@@ -7,15 +7,14 @@ const MIN_NUMBER_COUNT = 4;
 /** Numbering may restart, or skip a line that a figure takes up. */
 const MIN_REGULAR_STEP_SHARE = 0.75;
 
+const MAX_SMALL_SIZE_RATIO = 0.8;
+
 function getStep(numbers: Segment[], index: number): number {
   return Number(numbers[index + 1]!.text) - Number(numbers[index]!.text);
 }
 
 /** True for a vertical strip of evenly increasing numbers that has running text beside it. */
 function isLineNumbering(strip: Segment[], otherSegments: Segment[]): boolean {
-  if (strip.length < MIN_NUMBER_COUNT) {
-    return false;
-  }
   const numbers = [...strip].sort((upper, lower) => upper.baseline - lower.baseline);
   const step = getStep(numbers, Math.floor(numbers.length / 2) - 1);
   const regularCount = numbers
@@ -37,7 +36,9 @@ function isLineNumbering(strip: Segment[], otherSegments: Segment[]): boolean {
   // Verse is numbered at every fifth or tenth line, and each of its lines may have a capital.
   const isSparse =
     step > 1 && last.baseline - first.baseline >= step * regularCount * last.fontSize;
-  return isSparse || (step === 1 && neighbors.length > 0 && isProse(neighbors));
+  // A table's row numbers have the size of its other cells, which are no running text.
+  const isSmall = neighbors.every(({fontSize}) => last.fontSize <= MAX_SMALL_SIZE_RATIO * fontSize);
+  return neighbors.length > 0 && (isSparse || (step === 1 && (isSmall || isProse(neighbors))));
 }
 
 export function removeLineNumbers(segments: Segment[]): Segment[] {
@@ -50,11 +51,13 @@ export function removeLineNumbers(segments: Segment[]): Segment[] {
     overlapsHorizontally,
   );
   const lineNumbers = new Set(
-    strips.flatMap(strip => {
-      const members = new Set(strip);
-      const otherSegments = segments.filter(segment => !members.has(segment));
-      return isLineNumbering(strip, otherSegments) ? strip : [];
-    }),
+    strips
+      .filter(strip => strip.length >= MIN_NUMBER_COUNT)
+      .flatMap(strip => {
+        const members = new Set(strip);
+        const otherSegments = segments.filter(segment => !members.has(segment));
+        return isLineNumbering(strip, otherSegments) ? strip : [];
+      }),
   );
   return segments.filter(segment => !lineNumbers.has(segment));
 }

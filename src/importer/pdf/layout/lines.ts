@@ -1,5 +1,5 @@
 import {groupConsecutive} from './collections';
-import type {Line, Segment} from './model';
+import {isSmallerThan, type Line, type Segment} from './model';
 import {startsWithNoteLabel} from './noteMarkers';
 import {followsOnLine} from './segments';
 import {hasLetter, startsWithListMarker} from './textPatterns';
@@ -8,6 +8,8 @@ const MIN_CELL_GAP_EM = 1.4;
 /** Justification stretches all spaces of a line alike. */
 const MAX_JUSTIFIED_GAP_RATIO = 1.1;
 const MAX_JUSTIFIED_GAP_EM = 5;
+const MIN_MAIN_LINE_WIDTH_EM = 18;
+const MAX_MARKER_LENGTH = 3;
 export const CELL_SEPARATOR = ' · ';
 const LEADER_SEPARATOR = ' … ';
 
@@ -78,7 +80,24 @@ function createLine(segments: Segment[]): Line {
   };
 }
 
+/** True for smaller text beside a long line. TeX draws a margin note with the line that it marks. */
+function isMarginNote(note: Segment, line: Segment): boolean {
+  return (
+    isSmallerThan(note, line) &&
+    line.right - line.left >= MIN_MAIN_LINE_WIDTH_EM * line.fontSize &&
+    note.text.length > MAX_MARKER_LENGTH
+  );
+}
+
+function continuesLine(previous: Segment, segment: Segment): boolean {
+  return (
+    followsOnLine(previous, segment) &&
+    !isMarginNote(previous, segment) &&
+    !isMarginNote(segment, previous)
+  );
+}
+
 /** Joins segments that are drawn one after the other on one baseline. */
 export function buildLines(segments: Segment[]): Line[] {
-  return groupConsecutive(segments, followsOnLine).map(createLine);
+  return groupConsecutive(segments, continuesLine).map(createLine);
 }

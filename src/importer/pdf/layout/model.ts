@@ -80,6 +80,10 @@ export function hasSameFontSize(first: {fontSize: number}, second: {fontSize: nu
   return Math.abs(first.fontSize - second.fontSize) <= FONT_SIZE_TOLERANCE * first.fontSize;
 }
 
+export function isSmallerThan(first: {fontSize: number}, second: {fontSize: number}): boolean {
+  return first.fontSize < second.fontSize && !hasSameFontSize(second, first);
+}
+
 export function overlapsHorizontally(
   first: {left: number; right: number},
   second: {left: number; right: number},

@@ -1,5 +1,10 @@
-import {groupConsecutive} from './collections';
-import {overlapsHorizontally, type BodyStyle, type Line, type TextBox} from './model';
+import {
+  isSmallerThan,
+  overlapsHorizontally,
+  type BodyStyle,
+  type Line,
+  type TextBox,
+} from './model';
 
 /** The space that ends a box, beyond the distance between two lines of the body. */
 const MAX_EXTRA_GAP_EM = 1.3;
@@ -34,7 +39,21 @@ export function buildBoxes(lines: Line[], body: BodyStyle): TextBox[] {
       overlapsHorizontally(previous, reach)
     );
   };
-  return groupConsecutive(lines, continuesBox).map(createBox);
+  const groups: Line[][] = [];
+  for (const line of lines) {
+    const lastGroup = groups.at(-1);
+    // A margin note may be drawn between two lines of the main text.
+    const followsNote = lastGroup !== undefined && isSmallerThan(lastGroup[0]!, line);
+    const openGroup = [lastGroup, followsNote ? groups.at(-2) : undefined].find(
+      group => group !== undefined && continuesBox(group.at(-1)!, line),
+    );
+    if (openGroup) {
+      openGroup.push(line);
+    } else {
+      groups.push([line]);
+    }
+  }
+  return groups.map(createBox);
 }
 
 /** True if `first` starts above `second` in its column, or lies directly to its left. */

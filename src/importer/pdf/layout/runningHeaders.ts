@@ -104,7 +104,8 @@ function selectRunningRows(rows: MarginRow[], pageCount: number): MarginRow[] {
   const repeatsOther = (row: MarginRow, other: MarginRow) =>
     other !== row &&
     Math.abs(other.pageNumber - row.pageNumber) <= MAX_PAGE_DISTANCE &&
-    (row.hasBody || other.hasBody) &&
+    // Scanner apps stamp a footer on pages that have no other text.
+    (row.hasBody || other.hasBody || row.offset < 0) &&
     // Consecutive slides may share a title, but most slides do not.
     (row.text === other.text
       ? !row.isLargerThanBody || rowsByText.get(row.text)!.length > pageCount / 2

@@ -1,4 +1,5 @@
-import {TextDecoder} from '@exodus/bytes/encoding.js';
+import '../../textDecoderPolyfill';
+
 import {ReadableStream} from 'web-streams-polyfill';
 
 /** Non-enumerable, like a built-in: pdf.js refuses to start if `for...in` lists a polyfill. */
@@ -39,7 +40,7 @@ class EmptyDomMatrix {}
 
 defineIfMissing(globalThis, 'DOMMatrix', EmptyDomMatrix);
 defineIfMissing(globalThis, 'ReadableStream', ReadableStream);
-defineIfMissing(globalThis, 'TextDecoder', TextDecoder);
+
 defineIfMissing(Map.prototype, 'getOrInsertComputed', getOrInsertComputed);
 defineIfMissing(Uint8Array.prototype, 'toHex', toHex);
 // Hermes has these two. Node 20 does not.
