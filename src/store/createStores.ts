@@ -1,5 +1,6 @@
 import type {Document} from '../domain/document';
 import type {DocumentContent} from '../domain/documentContent';
+import {removeExpiredExports} from '../exporter/exportFiles';
 import {createI18n} from '../i18n/createI18n';
 import {resolveLanguage} from '../i18n/resolveLanguage';
 import type {Services} from '../service/services';
@@ -32,6 +33,7 @@ export async function createStores(services: Services) {
     importer.removeStagedFiles().catch(() => {}),
   ]);
   void library.getState().load();
+  removeExpiredExports(services).catch(() => {});
 
   const {languageTags} = services.locale.getValue();
   const i18n = createI18n(resolveLanguage(storedSettings.language, languageTags));
