@@ -5,8 +5,11 @@ import {deletePath, listDirectory} from './paths';
 const APPLICATION_ID = 'app.fovea.reader';
 const FILE_SCHEME = 'file://';
 
-/** The container-relative directories where iOS puts its copy of a shared or a picked file. */
-const INBOX_FILE_PATTERN = /^(Documents\/Inbox|tmp\/[^/]+-Inbox)\/[^/]+$/;
+/**
+ * iOS copies a shared file to Documents/Inbox, and a picked file to a subdirectory of tmp whose name
+ * is not documented. The app keeps nothing of its own in either.
+ */
+const INBOX_FILE_PATTERN = /^(Documents\/Inbox|tmp\/[^/]+)\/./;
 
 export function isFileUri(uri: string): boolean {
   return uri.startsWith(FILE_SCHEME);
