@@ -11,7 +11,7 @@ import type {ImportContext, ImportMetadata, RawBlock} from './formatImporter';
 import {normalizeText} from './normalizeText';
 
 /** A raw block is processed in slices of this length, with a checkpoint between them. */
-const SLICE_CHAR_COUNT = 8_000;
+const SLICE_CHAR_COUNT = 4_000;
 /** The fixed cost of a block, as a number of characters that take as long to process. */
 const BLOCK_COST_CHAR_COUNT = 32;
 const MAX_HEADING_LEVEL = 6;

@@ -29,10 +29,10 @@ function findNode(labels: Uint16Array, firstNode: number, endNode: number, label
 export function segmentHan(text: string, start: number, end: number): number[] {
   const {labels, childStarts, costs, codeUnitLabels, rootChildren} = getChineseDictionary();
   const runLength = end - start;
-  const runLabels = new Array<number>(runLength);
-  const wordLengths = new Array<number>(runLength);
-  const suffixCosts = new Array<number>(runLength + 1);
-  suffixCosts[runLength] = 0;
+  // Hermes shifts every element when an array with holes is written from its end.
+  const runLabels = new Array<number>(runLength).fill(0);
+  const wordLengths = new Array<number>(runLength).fill(0);
+  const suffixCosts = new Array<number>(runLength + 1).fill(0);
 
   for (let wordStart = runLength - 1; wordStart >= 0; wordStart--) {
     const label = codeUnitLabels[text.charCodeAt(start + wordStart)]!;

@@ -9,9 +9,12 @@ const LONG_WORD_FACTOR = 1.3;
 const MAX_SHORT_WORD_LENGTH = 12;
 const SPACE_CODE_UNIT = 0x20;
 
+export const SENTENCE_MARKS = '.!?…‼⁇⁈⁉。．｡！？﹒﹗﹖؟۔।॥';
+const CLAUSE_MARKS = ',;:，；：、､﹐﹑﹔﹕،؛';
+
 const PUNCTUATION_FACTORS = new Map([
-  ...Array.from('.!?…‼⁇⁈⁉。．｡！？﹒﹗﹖؟۔।॥', mark => [mark, SENTENCE_FACTOR] as const),
-  ...Array.from(',;:，；：、､﹐﹑﹔﹕،؛', mark => [mark, CLAUSE_FACTOR] as const),
+  ...Array.from(SENTENCE_MARKS, mark => [mark, SENTENCE_FACTOR] as const),
+  ...Array.from(CLAUSE_MARKS, mark => [mark, CLAUSE_FACTOR] as const),
 ]);
 
 export interface WordMeasurement {
