@@ -15,6 +15,8 @@ export type BlockKind = (typeof BLOCK_KINDS)[number];
 export interface ImportNotices {
   isTruncated: boolean;
   textlessPageCount: number;
+  /** EPUB chapters that the book lists but does not contain. */
+  missingChapterCount: number;
 }
 
 export interface Document {

@@ -124,7 +124,11 @@ export async function buildBlocks(
   await flushQueue(1);
 
   const {blocks, wordCount, charCount, totalDurationFactor, isTruncated} = builder;
-  const notices = {isTruncated, textlessPageCount: metadata?.textlessPageCount ?? 0};
+  const notices = {
+    isTruncated,
+    textlessPageCount: metadata?.textlessPageCount ?? 0,
+    missingChapterCount: metadata?.missingChapterCount ?? 0,
+  };
   return {
     parsedText: {blocks, wordCount, charCount, totalDurationFactor, notices},
     metadataTitle: metadata?.title,

@@ -23,6 +23,7 @@ export interface ImportMetadata {
   /** The file's own title, unfiltered. */
   title?: string;
   textlessPageCount?: number;
+  missingChapterCount?: number;
 }
 
 /** Throws `ImportError` for a known cause. The pipeline reports any other error as `corrupt`. */

@@ -30,7 +30,7 @@ async function createFailedDocument({files}: StorageServices, id: string): Promi
     lastOpenedAt: null,
     status: 'failed',
     errorCode: 'corrupt',
-    notices: {isTruncated: false, textlessPageCount: 0},
+    notices: {isTruncated: false, textlessPageCount: 0, missingChapterCount: 0},
     sourceHash: null,
     sourceFileName: source?.name ?? id,
     revision: '',

@@ -18,7 +18,11 @@ export const documentSchema = v.object({
   lastOpenedAt: v.nullable(timestamp),
   status: v.literal('ready'),
   errorCode: nullableString,
-  notices: v.object({isTruncated: v.boolean(), textlessPageCount: v.number()}),
+  notices: v.object({
+    isTruncated: v.boolean(),
+    textlessPageCount: v.number(),
+    missingChapterCount: v.number(),
+  }),
   sourceHash: nullableString,
   sourceFileName: v.string(),
   revision: v.string(),
