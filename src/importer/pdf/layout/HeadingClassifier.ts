@@ -1,7 +1,7 @@
 import {findDivisionName, getDivisionLevel} from '../../txt/chapterTitle';
 import {startsLowerCase} from '../../txt/line';
 import type {BodyStyle, Line, OutlineEntry, Paragraph} from './model';
-import {hasLetter, isCaption, startsWithBullet} from './textPatterns';
+import {hasWord, isCaption, startsWithBullet} from './textPatterns';
 
 /** The smallest font size of levels 1, 2 and 3, as a multiple of the body's. */
 const LEVEL_SIZE_RATIOS = [1.5, 1.25, 1.12];
@@ -15,6 +15,7 @@ const MAX_SENTENCE_CHAR_COUNT = 60;
 
 const CLAUSE_END = /[.,;:。，；：][”"]?$/;
 const SECTION_NUMBER = /^(?:\d+|[A-Z](?=\.\d))((?:\.\d+)*)\.? /;
+const CHAPTER_NUMBER = /^(?:\d{1,3}|[A-Z])\.?$/;
 const NUMBERING = /^(?:[A-Za-z]+ )?(?:\d+|[A-Z])(?:\.\d+)*[.:]? /;
 const NON_ALPHANUMERIC = /[\s!-/:-@[-`{-~\u2010-\u2027]/g;
 
@@ -42,7 +43,7 @@ function findStyleLevel(text: string, lines: Line[], body: BodyStyle): number | 
     sizeRatio >= MIN_BOLD_SIZE_RATIO &&
     lines.length <= MAX_BOLD_LINE_COUNT &&
     lines.every(line => line.isBold);
-  return isBoldLine && !endsClause && !startsLowerCase(text) && text.length > 1
+  return isBoldLine && !endsClause && !startsLowerCase(text) && hasWord(text)
     ? BOLD_HEADING_LEVEL
     : undefined;
 }
@@ -83,7 +84,7 @@ export class HeadingClassifier {
     }
     if (
       outlineLevel === undefined &&
-      (startsWithBullet(text) || isCaption(text) || !hasLetter(text))
+      (startsWithBullet(text) || isCaption(text) || !(hasWord(text) || CHAPTER_NUMBER.test(text)))
     ) {
       return undefined;
     }

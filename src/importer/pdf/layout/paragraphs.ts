@@ -119,7 +119,10 @@ function startsListItem(lines: Line[], nextLine: Line, isInsideSentence: boolean
 function continuesParagraph(lines: Line[], nextLine: Line, context: BoxContext): boolean {
   const {body, wrapEdge} = context;
   const line = lines[lines.length - 1]!;
-  if ((isCode(lines[0]!, body) && nextLine.isMonospace) || startsNewElement(line, nextLine)) {
+  if (
+    (lines.length === 1 && isCode(line, body) && isCode(nextLine, body)) ||
+    startsNewElement(line, nextLine)
+  ) {
     return false;
   }
   const gapEm = measureGap(lines, nextLine, body);

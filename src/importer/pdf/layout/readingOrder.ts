@@ -1,4 +1,5 @@
 import {
+  hasSameFontSize,
   isSmallerThan,
   overlapsHorizontally,
   type BodyStyle,
@@ -36,7 +37,7 @@ export function buildBoxes(lines: Line[], body: BodyStyle): TextBox[] {
     return (
       distance > 0 &&
       distance <= maxDistanceEm * Math.min(previous.fontSize, line.fontSize) &&
-      overlapsHorizontally(previous, reach)
+      overlapsHorizontally(previous, hasSameFontSize(previous, line) ? reach : line)
     );
   };
   const groups: Line[][] = [];
@@ -44,7 +45,7 @@ export function buildBoxes(lines: Line[], body: BodyStyle): TextBox[] {
     const lastGroup = groups.at(-1);
     // A margin note may be drawn between two lines of the main text.
     const followsNote = lastGroup !== undefined && isSmallerThan(lastGroup[0]!, line);
-    const openGroup = [lastGroup, followsNote ? groups.at(-2) : undefined].find(
+    const openGroup = [followsNote ? groups.at(-2) : undefined, lastGroup].find(
       group => group !== undefined && continuesBox(group.at(-1)!, line),
     );
     if (openGroup) {

@@ -20,6 +20,7 @@ const MIN_REPEATED_PAGE_SHARE = 0.35;
 
 const PAGE_NUMBER =
   /^(?:(?:page|p[aáà]g(?:ina|\.)|seite|[ps]\.|第) ?)?[-–—[( ]*(?:\d{1,3}|[ivx]{1,6})(?: ?(?:\/|of|de|von|sur|di) ?\d{1,4})?[-–—\]) 页頁]*$/i;
+const CHAPTER_NUMERAL = /^[IVX]+$/;
 const OUTER_NUMBERS = /^\d+\b|\b\d+(?=\W*$| ?(?:\/|of|de|von|sur|di) ?\d)/g;
 
 interface MarginRow {
@@ -118,8 +119,8 @@ function selectRunningRows(rows: MarginRow[], pageCount: number): MarginRow[] {
       return true;
     }
     // A header that names the current section may occur once, but at the height of the others.
-    const isSectionHeader = isHeaderPosition && !row.isLargerThanBody;
-    return row.isOutermost && (isSectionHeader || PAGE_NUMBER.test(row.text));
+    const isLoneNumber = PAGE_NUMBER.test(row.text) && !CHAPTER_NUMERAL.test(row.text);
+    return row.isOutermost && !row.isLargerThanBody && (isHeaderPosition || isLoneNumber);
   });
 }
 

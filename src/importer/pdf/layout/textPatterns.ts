@@ -8,7 +8,10 @@ const ITEM_NUMBER =
   /^(?:(?:\d{1,3}[.)]|\(?(?:[a-z]|[ivx]{2,4})\)|(?:[a-z]|[ivx]{2,4})\.|\(\d{1,3}\)|\[\d{1,3}\]) |\d{1,3}、)/;
 const CAPTION_LABEL =
   /^(?:fig(?:ur[ea]|\.)|tab(?:le(?:au)?|ell[ea]|la|\.)|taula|abb(?:ildung|\.)|listing|algorithm|exhibit|plate|[图圖表]) ?[\dIVX]+(?:[.–-]\d+)*(?:[.:：]| [A-Z:–—\u4e00-\u9fff]|$)/i;
-const LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ῼ\u3040-\ud7af]/;
+const ALPHABETIC = '[A-Za-zÀ-ÖØ-öø-ɏͰ-ῼ]';
+const CJK = '[\u3040-\ud7af]';
+const LETTER = new RegExp(`${ALPHABETIC}|${CJK}`);
+const WORD = new RegExp(`${ALPHABETIC}{2}|${CJK}`);
 const CASELESS_LETTER = /^[\u05d0-\u1cff\uac00-\ud7af]/;
 const FOUR_WORDS = /(?:[a-z]+,? ){3}[a-z]/;
 const CODE_SYMBOL = /[={}<>_$#|\\]|\w\(|\/[/*] |[;:]$/;
@@ -45,6 +48,11 @@ export function isCaption(text: string): boolean {
 
 export function hasLetter(text: string): boolean {
   return LETTER.test(text);
+}
+
+/** False for a number, a variable or a formula. */
+export function hasWord(text: string): boolean {
+  return WORD.test(text);
 }
 
 /** True for a lower-case start, and for a script that has no capital to mark a new sentence. */

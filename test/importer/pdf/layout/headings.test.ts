@@ -47,6 +47,14 @@ describe('headings', () => {
     expect(await readHeadings(['Chapter IV'], {})).toEqual([['Chapter IV', 2]]);
   });
 
+  it('finds a large chapter number at the top of the page', async () => {
+    expect(await readHeadings(['7'], {fontSize: 12, baseline: 100})).toEqual([['7', 3]]);
+  });
+
+  it('ignores a large variable in a figure', async () => {
+    expect(await readHeadings(['x + y'], {fontSize: 18})).toEqual([]);
+  });
+
   it('joins the lines of a title', async () => {
     expect(await readHeadings(['Tides of the', 'North Sea'], {fontSize: 18})).toEqual([
       ['Tides of the North Sea', 1],
