@@ -25,7 +25,7 @@ function buildBundle(entryFile: string, platform: string, outputDirectory: strin
   // The same flags as the Gradle and Xcode release builds, which leave minification to hermesc.
   execFileSync(process.execPath, [
     ...['node_modules/react-native/cli.js', 'bundle', '--dev', 'false', '--minify', 'false'],
-    ...['--entry-file', entryFile, '--platform', platform],
+    ...['--entry-file', entryFile, '--platform', platform, '--assets-dest', outputDirectory],
     ...['--bundle-output', path, '--sourcemap-output', sourceMapPath],
   ]);
   const {sources}: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
