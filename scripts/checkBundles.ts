@@ -1,6 +1,6 @@
 /** Builds the phone bundles with Metro and compiles them with React Native's hermesc. */
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
+import {execFileSync, type ExecFileSyncOptions} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, relative, sep} from 'node:path';
@@ -12,6 +12,7 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
 const DEV_ONLY_DIRECTORIES = ['dev', 'test'];
+const ERRORS_ONLY: ExecFileSyncOptions = {stdio: ['ignore', 'ignore', 'inherit']};
 
 interface Bundle {
   path: string;
@@ -23,11 +24,15 @@ function buildBundle(entryFile: string, platform: string, outputDirectory: strin
   const path = join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${path}.map`;
   // The same flags as the Gradle and Xcode release builds, which leave minification to hermesc.
-  execFileSync(process.execPath, [
-    ...['node_modules/react-native/cli.js', 'bundle', '--dev', 'false', '--minify', 'false'],
-    ...['--entry-file', entryFile, '--platform', platform, '--assets-dest', outputDirectory],
-    ...['--bundle-output', path, '--sourcemap-output', sourceMapPath],
-  ]);
+  execFileSync(
+    process.execPath,
+    [
+      ...['node_modules/react-native/cli.js', 'bundle', '--dev', 'false', '--minify', 'false'],
+      ...['--entry-file', entryFile, '--platform', platform, '--assets-dest', outputDirectory],
+      ...['--bundle-output', path, '--sourcemap-output', sourceMapPath],
+    ],
+    ERRORS_ONLY,
+  );
   const {sources}: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   return {path, modulePaths: sources.map(source => relative('.', source))};
 }
@@ -39,7 +44,7 @@ function findDevOnlyModules({modulePaths}: Bundle): string[] {
 /** Returns the size of the bytecode. */
 function compileBundle({path}: Bundle): number {
   const bytecodePath = `${path}.hbc`;
-  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecodePath, path]);
+  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecodePath, path], ERRORS_ONLY);
   return statSync(bytecodePath).size;
 }
 
