@@ -1,6 +1,6 @@
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {ImportError} from '../../domain/errors';
-import {checkLimit, MAX_ENTRY_COUNT} from './limits';
+import {checkLimit, MAX_ENTRY_COUNT} from '../shared/limits';
 import {CENTRAL_HEADER, END_RECORD, ZIP64_END_RECORD, ZIP64_LOCATOR} from './zipRecords';
 
 const ENCRYPTED_FLAG = 1;

@@ -1,8 +1,8 @@
 import {XMLParser} from 'fast-xml-parser';
 import {Parser} from 'htmlparser2';
 import {ImportError} from '../../domain/errors';
-import type {Archive} from './archive';
-import {checkNestingDepth} from './limits';
+import {checkNestingDepth} from '../shared/limits';
+import type {Archive} from './Archive';
 
 /** A tree is built in one blocking call, so only parts with a few elements are read that way. */
 const MAX_TREE_CHAR_COUNT = 256 * 1024;

@@ -1,4 +1,4 @@
-import {formatListNumber} from '../html/formatListNumber';
+import {formatListNumber} from '../shared/formatListNumber';
 
 const CHINESE_DIGITS = ['', '一', '二', '三', '四', '五', '六', '七', '八', '九'];
 const CHINESE_FORMAT = /^(?:chinese|taiwanese|japanese)Counting/;

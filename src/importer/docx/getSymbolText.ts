@@ -1,5 +1,5 @@
 import {getAttribute, type XmlAttributes} from '../archive/xml';
-import {decodeSymbolByte} from '../rtf/symbolFont';
+import {decodeSymbolByte} from '../shared/symbolFont';
 
 /** The symbols that Word's AutoCorrect and forms insert. */
 const WINGDINGS_CHARS = new Map([

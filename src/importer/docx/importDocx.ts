@@ -1,14 +1,14 @@
 import {ImportError} from '../../domain/errors';
-import {Archive} from '../archive/archive';
+import {Archive} from '../archive/Archive';
 import {readXmlValues, streamXml} from '../archive/xml';
 import type {FormatImporter, RawBlock} from '../formatImporter';
-import {ListCounters} from './listCounters';
+import {ListCounters} from './ListCounters';
 import {readEmbeddedPages} from './readEmbeddedPages';
 import {readFootnotes} from './readFootnotes';
 import {readNumbering} from './readNumbering';
 import {findPartPath, readRelationships} from './readRelationships';
 import {readStyles} from './readStyles';
-import {StoryHandler} from './storyHandler';
+import {StoryHandler} from './StoryHandler';
 
 const TITLE_KEYS = ['coreProperties', 'title', '#text'];
 

@@ -1,8 +1,8 @@
-import type {Archive} from '../archive/archive';
-import {checkLimit, MAX_HELD_CHAR_COUNT} from '../archive/limits';
+import type {Archive} from '../archive/Archive';
 import {decodePercentEscapes} from '../archive/paths';
 import type {ImportContext, RawBlock} from '../formatImporter';
 import {parseHtml} from '../html/parseHtml';
+import {checkLimit, MAX_HELD_CHAR_COUNT} from '../shared/limits';
 import type {Relationship} from './readRelationships';
 
 const MAX_PAGE_CHAR_COUNT = 16 * 1024 * 1024;

@@ -1,9 +1,9 @@
-import type {Archive} from '../archive/archive';
-import {checkLimit, MAX_HELD_CHAR_COUNT} from '../archive/limits';
+import type {Archive} from '../archive/Archive';
 import {getAttribute, streamXml} from '../archive/xml';
 import type {RawBlock} from '../formatImporter';
-import type {Definitions} from './paragraph';
-import {StoryHandler} from './storyHandler';
+import {checkLimit, MAX_HELD_CHAR_COUNT} from '../shared/limits';
+import type {Definitions} from './Paragraph';
+import {StoryHandler} from './StoryHandler';
 
 const MAX_FOOTNOTE_BLOCK_COUNT = 100_000;
 

@@ -1,6 +1,6 @@
-import type {Archive} from '../archive/archive';
-import {checkLimit} from '../archive/limits';
+import type {Archive} from '../archive/Archive';
 import {getAttribute, streamXml, type XmlAttributes} from '../archive/xml';
+import {checkLimit} from '../shared/limits';
 import {getIntegerValue, getValue, isSwitchedOn} from './properties';
 import {removeFormatting} from './removeFormatting';
 

@@ -1,7 +1,7 @@
-import type {Archive} from '../archive/archive';
-import {checkLimit, MAX_ENTRY_COUNT} from '../archive/limits';
+import type {Archive} from '../archive/Archive';
 import {resolvePath} from '../archive/paths';
 import {streamXml} from '../archive/xml';
+import {checkLimit, MAX_ENTRY_COUNT} from '../shared/limits';
 
 export interface Relationship {
   id: string;

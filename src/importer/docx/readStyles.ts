@@ -1,6 +1,6 @@
-import type {Archive} from '../archive/archive';
-import {checkLimit} from '../archive/limits';
+import type {Archive} from '../archive/Archive';
 import {getAttribute, streamXml} from '../archive/xml';
+import {checkLimit} from '../shared/limits';
 import {getValue, readProperty, type Properties} from './properties';
 import {removeFormatting} from './removeFormatting';
 

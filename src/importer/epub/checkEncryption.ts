@@ -1,5 +1,5 @@
 import {ImportError} from '../../domain/errors';
-import type {Archive} from '../archive/archive';
+import type {Archive} from '../archive/Archive';
 import {streamXml} from '../archive/xml';
 
 const ENCRYPTION_PATH = 'META-INF/encryption.xml';

@@ -1,4 +1,4 @@
-import type {Archive} from '../archive/archive';
+import type {Archive} from '../archive/Archive';
 import {resolvePath} from '../archive/paths';
 import {MAX_STYLESHEET_CHAR_COUNT, parseStylesheet, type Stylesheet} from '../html/stylesheet';
 

@@ -1,10 +1,10 @@
 import type {Parser} from 'htmlparser2';
 import {ImportError} from '../../domain/errors';
-import {Archive} from '../archive/archive';
+import {Archive} from '../archive/Archive';
 import type {FormatImporter} from '../formatImporter';
-import {HtmlHandler} from '../html/htmlHandler';
+import {HtmlHandler} from '../html/HtmlHandler';
 import {createHtmlParser} from '../html/parseHtml';
-import {ChapterHeadings} from './chapterHeadings';
+import {ChapterHeadings} from './ChapterHeadings';
 import {checkEncryption, checkIsMarkup} from './checkEncryption';
 import {createStylesheetLoader, type StylesheetLoader} from './createStylesheetLoader';
 import {readNavigation} from './readNavigation';

@@ -1,8 +1,8 @@
 import {Parser} from 'htmlparser2';
-import type {Archive} from '../archive/archive';
-import {checkLimit, checkNestingDepth} from '../archive/limits';
+import type {Archive} from '../archive/Archive';
 import {decodePercentEscapes, normalizeEntryName, resolvePath} from '../archive/paths';
 import {streamXml} from '../archive/xml';
+import {checkLimit, checkNestingDepth} from '../shared/limits';
 import type {EpubPackage} from './readPackage';
 
 const MAX_NAVIGATION_ENTRY_COUNT = 100_000;

@@ -1,5 +1,5 @@
 import {ImportError} from '../../domain/errors';
-import type {Archive} from '../archive/archive';
+import type {Archive} from '../archive/Archive';
 import {resolvePath} from '../archive/paths';
 import {readXmlValues, streamXml, type XmlAttributes} from '../archive/xml';
 

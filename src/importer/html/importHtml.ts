@@ -1,6 +1,6 @@
 import {decodeTextChunks} from '../decodeText';
 import type {FormatImporter} from '../formatImporter';
-import {getDeclaredEncoding} from './getDeclaredEncoding';
+import {getDeclaredEncoding} from '../shared/getDeclaredEncoding';
 import {parseHtmlChunks} from './parseHtml';
 
 export const importHtml: FormatImporter = (bytes, context) =>

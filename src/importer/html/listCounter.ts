@@ -1,5 +1,5 @@
+import {formatListNumber, type NumberStyle} from '../shared/formatListNumber';
 import type {Attributes} from './classifyElement';
-import {formatListNumber, type NumberStyle} from './formatListNumber';
 import type {StyleTrait} from './stylesheet';
 
 const NUMBER_STYLES = new Map<string | undefined, NumberStyle>([

@@ -1,10 +1,8 @@
 import {Parser} from 'htmlparser2';
 import type {TextChunk} from '../decodeText';
 import type {ImportContext, ImportMetadata} from '../formatImporter';
-import {HtmlHandler} from './htmlHandler';
-
-/** About 15 ms of dense markup on Hermes. */
-const CHUNK_CHAR_COUNT = 16 * 1024;
+import {splitIntoChunks} from '../shared/segments';
+import {HtmlHandler} from './HtmlHandler';
 
 export function createHtmlParser(handler: HtmlHandler, isXhtml: boolean): Parser {
   // XHTML is parsed as HTML too, because books use HTML entities and are often not well-formed.
@@ -32,12 +30,6 @@ export async function parseHtmlChunks(
   }
   parser?.end();
   return {title: handler.title};
-}
-
-function* splitIntoChunks(html: string): Generator<TextChunk> {
-  for (let start = 0; start < html.length; start += CHUNK_CHAR_COUNT) {
-    yield {text: html.slice(start, start + CHUNK_CHAR_COUNT), progress: start / html.length};
-  }
 }
 
 /** Adds the readable text of an HTML document or fragment to `context`. */

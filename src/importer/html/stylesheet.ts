@@ -1,4 +1,4 @@
-import type {NumberStyle} from './formatListNumber';
+import type {NumberStyle} from '../shared/formatListNumber';
 
 /** The CSS effects that change what is read. `shown` is any `display` other than `none`. */
 export type StyleTrait =

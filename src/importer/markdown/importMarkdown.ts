@@ -2,7 +2,7 @@ import {Marked, type MarkedToken} from 'marked';
 import {decodeTextChunks, type TextChunk} from '../decodeText';
 import type {FormatImporter, ImportContext} from '../formatImporter';
 import {parseHtml} from '../html/parseHtml';
-import {readSegments} from '../txt/segments';
+import {readSegments} from '../shared/segments';
 import {findLastBlock, resumeBlock, resumeNumbering} from './continuation';
 import {createFootnoteExtension} from './footnotes';
 import {parseFrontMatter} from './frontMatter';

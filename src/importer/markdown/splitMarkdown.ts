@@ -1,6 +1,6 @@
-import {checkLimit} from '../archive/limits';
 import type {TextChunk} from '../decodeText';
 import {findSplitIndex} from '../findSplitIndex';
+import {checkLimit} from '../shared/limits';
 
 /**
  * marked is quadratic in the size of its input, so a part is cut between blocks from the first

@@ -1,5 +1,5 @@
-import {FieldStack} from '../docx/fieldStack';
-import {decodeSymbolByte} from './symbolFont';
+import {isReferenceField} from '../shared/isReferenceField';
+import {decodeSymbolByte} from '../shared/symbolFont';
 
 const MAX_INSTRUCTION_CHAR_COUNT = 300;
 const SYMBOL_INSTRUCTION = /^\s*SYMBOL +(\d{2,3}) +\\f +"Symbol"/i;
@@ -15,11 +15,9 @@ export class Field {
     this.instruction = (this.instruction + text).slice(0, MAX_INSTRUCTION_CHAR_COUNT);
   }
 
-  /** True if a raised result refers to a note or a source. Word uses the same codes in DOCX. */
+  /** True if a raised result refers to a note or a source. */
   isReference(): boolean {
-    const fields = new FieldStack();
-    fields.openSimpleField(this.instruction);
-    return fields.isInReference;
+    return isReferenceField(this.instruction);
   }
 
   /** Returns the text of a field that Word saves without a result, else "". */

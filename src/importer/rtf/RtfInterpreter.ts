@@ -1,6 +1,6 @@
-import {checkLimit} from '../archive/limits';
 import type {RawBlock} from '../formatImporter';
-import {formatMathOperand} from '../html/formatMath';
+import {formatMathOperand} from '../shared/formatMath';
+import {checkLimit} from '../shared/limits';
 import {CodePageDecoder, decodeUnicodeEscape} from './codePages';
 import {ATTACHED_FLOW_WORDS, DESTINATIONS, MATH_OPERANDS, SPECIAL_CHARACTERS} from './controlWords';
 import {

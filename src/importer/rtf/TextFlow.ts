@@ -1,8 +1,8 @@
 import {MAX_DOCUMENT_CHAR_COUNT} from '../../domain/document';
 import type {RawBlock} from '../formatImporter';
-import {joinLines} from '../html/joinLines';
-import {TableWriter} from '../html/tableWriter';
-import {formatSubscript, formatSuperscript} from '../inline/superscript';
+import {joinLines} from '../shared/joinLines';
+import {formatSubscript, formatSuperscript} from '../shared/superscript';
+import {TableWriter} from '../shared/TableWriter';
 import type {Baseline} from './groupState';
 
 /** Past these sizes a paragraph is written in parts, which bounds memory and the time per write. */

@@ -1,5 +1,5 @@
 import {normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
-import {decodeSymbolByte} from './symbolFont';
+import {decodeSymbolByte} from '../shared/symbolFont';
 
 export const ANSI_CODE_PAGE = 1252;
 export const MAC_CODE_PAGE = 10000;

@@ -1,4 +1,4 @@
-import type {MathOperand} from '../html/formatMath';
+import type {MathOperand} from '../shared/formatMath';
 
 /** What the text of a group is for. */
 export type Destination =

@@ -5,8 +5,8 @@ import {
   isCapitalizedPhrase,
   isSectionTitle,
   isUpperCaseTitle,
-} from './chapterTitle';
-import {parseListItem} from './listMarker';
+} from '../shared/chapterTitle';
+import {parseListItem} from '../shared/listMarker';
 import type {Paragraph} from './lineJoining';
 
 const DEFAULT_HEADING_LEVEL = 2;

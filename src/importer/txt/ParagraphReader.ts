@@ -1,4 +1,4 @@
-import {Vocabulary} from '../pdf/layout/Vocabulary';
+import {Vocabulary} from '../shared/Vocabulary';
 import {appendLine, isHyphenated} from './appendLine';
 import type {Line} from './line';
 import {isContinuation, type Paragraph} from './lineJoining';

@@ -1,5 +1,6 @@
-import type {Vocabulary} from '../pdf/layout/Vocabulary';
-import {isWideChar, type Line} from './line';
+import {isWideChar} from '../shared/characters';
+import type {Vocabulary} from '../shared/Vocabulary';
+import type {Line} from './line';
 
 const ATTACHED_DASH = /[^\s-](?:-{1,2}|[—–\u00ad])$/;
 const BROKEN_WORD_END = /^[a-zß-ÿа-я]-$/;

@@ -1,11 +1,7 @@
-/** Han, kana and full-width forms: two columns wide, and written without spaces. */
-const WIDE_RANGES = '\u2e80-\u9fff\uf900-\ufaff\ufe30-\ufe6f\uff00-\uff60';
-const WIDE_CHAR = new RegExp(`[${WIDE_RANGES}]`);
-const DOUBLE_WIDTH_RUN = new RegExp(`[${WIDE_RANGES}\uac00-\ud7af]+`, 'g');
-const SENTENCE_END = /[.!?:…。！？：][)\]"'’”»«_*」』）]*$/;
+import {endsSentence, isWideChar, measureWidth, startsLowerCase} from '../shared/characters';
+
 /** Letters of the scripts that have no case, from Hebrew to Hangul. */
 const CASELESS_LETTER = /[\u05d0-\u1cff\u3040-\ud7af]/;
-const MAX_SENTENCE_END_CHAR_COUNT = 4;
 
 export interface Line {
   /** Without outer whitespace. Empty for a blank line. */
@@ -15,27 +11,10 @@ export interface Line {
   width: number;
 }
 
-function measureWidth(text: string): number {
-  return 2 * text.length - text.replace(DOUBLE_WIDTH_RUN, '').length;
-}
-
 export function parseLine(source: string): Line {
   const text = source.trim();
   const indentWidth = text.length === source.length ? 0 : source.indexOf(text);
   return {text, indentWidth, width: measureWidth(source.trimEnd())};
-}
-
-export function isWideChar(char: string): boolean {
-  return WIDE_CHAR.test(char);
-}
-
-export function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text.slice(-MAX_SENTENCE_END_CHAR_COUNT));
-}
-
-export function startsLowerCase(text: string): boolean {
-  const char = text.charAt(0);
-  return char !== char.toUpperCase();
 }
 
 /** True if the break between two lines evidently falls inside a sentence. */

@@ -1,14 +1,8 @@
 import {MAX_BLOCK_CHAR_COUNT} from '../../domain/document';
-import {findDivisionName} from './chapterTitle';
-import {
-  endsSentence,
-  isMidSentence,
-  isWideChar,
-  type Line,
-  measureExtendedWidth,
-  startsLowerCase,
-} from './line';
-import {parseListItem} from './listMarker';
+import {findDivisionName} from '../shared/chapterTitle';
+import {endsSentence, isWideChar, startsLowerCase} from '../shared/characters';
+import {parseListItem} from '../shared/listMarker';
+import {isMidSentence, type Line, measureExtendedWidth} from './line';
 import {FULL_LINE_SHARE} from './wrapWidth';
 
 /** A line that could be verse or the end of a paragraph must be this full to continue. */

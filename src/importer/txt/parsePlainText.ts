@@ -1,9 +1,9 @@
 import type {TextChunk} from '../decodeText';
 import type {ImportContext} from '../formatImporter';
+import {readSegments, splitIntoChunks} from '../shared/segments';
 import {BlockClassifier} from './BlockClassifier';
 import {parseLine} from './line';
 import {ParagraphReader} from './ParagraphReader';
-import {readSegments, splitIntoChunks} from './segments';
 
 const BATCH_LINE_COUNT = 400;
 

@@ -1,16 +1,16 @@
 import {CancelledError} from '../../../src/domain/errors';
-import {Archive} from '../../../src/importer/archive/archive';
+import {Archive} from '../../../src/importer/archive/Archive';
 import {detectArchiveFormat} from '../../../src/importer/archive/detectArchiveFormat';
+import {resolvePath} from '../../../src/importer/archive/paths';
+import {streamXml} from '../../../src/importer/archive/xml';
+import {CENTRAL_HEADER} from '../../../src/importer/archive/zipRecords';
+import type {ImportContext} from '../../../src/importer/formatImporter';
 import {
   MAX_ENTRY_COUNT,
   MAX_EXCESS_BYTE_COUNT,
   MAX_INFLATED_BYTE_COUNT,
   MAX_XML_DEPTH,
-} from '../../../src/importer/archive/limits';
-import {resolvePath} from '../../../src/importer/archive/paths';
-import {streamXml} from '../../../src/importer/archive/xml';
-import {CENTRAL_HEADER} from '../../../src/importer/archive/zipRecords';
-import type {ImportContext} from '../../../src/importer/formatImporter';
+} from '../../../src/importer/shared/limits';
 import {buildDocx} from '../docx/buildDocx';
 import {buildEpub} from '../epub/buildEpub';
 import {buildZip, getCentralHeader, setDeclaredSize} from './buildZip';

@@ -1,5 +1,5 @@
 import {importDocx} from '../../../src/importer/docx/importDocx';
-import {readOutline} from '../html/readOutline';
+import {readOutline} from '../support/readOutline';
 import {buildDocx, type DocxOptions} from './buildDocx';
 
 export async function readDocx(options: DocxOptions): Promise<string[]> {

@@ -1,9 +1,9 @@
 import {createCheckpoint} from '../../../src/domain/checkpoint';
-import {MAX_INFLATED_BYTE_COUNT} from '../../../src/importer/archive/limits';
 import {buildBlocks} from '../../../src/importer/blockBuilder';
 import {importEpub} from '../../../src/importer/epub/importEpub';
+import {MAX_INFLATED_BYTE_COUNT} from '../../../src/importer/shared/limits';
 import {setDeclaredSize} from '../archive/buildZip';
-import {readOutline} from '../html/readOutline';
+import {readOutline} from '../support/readOutline';
 import {buildContainer, buildEpub, buildItem, buildXhtml, type EpubOptions} from './buildEpub';
 
 async function readEpub(options: EpubOptions): Promise<string[]> {

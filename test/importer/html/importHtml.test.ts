@@ -1,9 +1,9 @@
 import {createCheckpoint} from '../../../src/domain/checkpoint';
-import {MAX_HTML_DEPTH} from '../../../src/importer/archive/limits';
 import {buildBlocks} from '../../../src/importer/blockBuilder';
 import {importHtml} from '../../../src/importer/html/importHtml';
+import {MAX_HTML_DEPTH} from '../../../src/importer/shared/limits';
+import {readOutline} from '../support/readOutline';
 import {buildHtml} from './buildHtml';
-import {readOutline} from './readOutline';
 
 type Case = [rule: string, body: string, expectedOutline: string[]];
 

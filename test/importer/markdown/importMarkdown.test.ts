@@ -4,7 +4,7 @@ import {
   MAX_TABLE_COLUMN_COUNT,
 } from '../../../src/importer/markdown/splitMarkdown';
 import {parseFile} from '../../../src/importer/parseFile';
-import {readOutline} from '../html/readOutline';
+import {readOutline} from '../support/readOutline';
 import {buildMarkdown} from './buildMarkdown';
 
 const readMarkdown = (...blocks: string[]) => readOutline(importMarkdown, buildMarkdown(blocks));

@@ -2,7 +2,7 @@ import {MAX_DOCUMENT_CHAR_COUNT} from '../../../src/domain/document';
 import {parseFile} from '../../../src/importer/parseFile';
 import {importRtf} from '../../../src/importer/rtf/importRtf';
 import {MAX_GROUP_DEPTH} from '../../../src/importer/rtf/RtfInterpreter';
-import {readOutline} from '../html/readOutline';
+import {readOutline} from '../support/readOutline';
 import {buildRtf, escapeRtf, escapeRtfBytes} from './buildRtf';
 
 const rtf = String.raw;

@@ -1,6 +1,6 @@
 import {MAX_DOCUMENT_CHAR_COUNT} from '../../../src/domain/document';
 import {importTxt} from '../../../src/importer/txt/importTxt';
-import {readOutline} from '../html/readOutline';
+import {readOutline} from '../support/readOutline';
 import {buildTxt, encodeText} from './buildTxt';
 
 const PARAGRAPH =

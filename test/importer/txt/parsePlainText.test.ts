@@ -1,5 +1,5 @@
 import {parsePlainText} from '../../../src/importer/txt/parsePlainText';
-import {readOutline} from '../html/readOutline';
+import {readOutline} from '../support/readOutline';
 import {wrapText} from './buildTxt';
 
 const HARBOR =

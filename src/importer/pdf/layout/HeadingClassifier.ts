@@ -1,5 +1,5 @@
-import {findDivisionName, getDivisionLevel} from '../../txt/chapterTitle';
-import {startsLowerCase} from '../../txt/line';
+import {findDivisionName, getDivisionLevel} from '../../shared/chapterTitle';
+import {startsLowerCase} from '../../shared/characters';
 import type {BodyStyle, Line, OutlineEntry, Paragraph} from './model';
 import {hasWord, isCaption, startsWithBullet} from './textPatterns';
 

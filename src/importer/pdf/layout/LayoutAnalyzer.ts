@@ -1,4 +1,5 @@
 import type {RawBlock} from '../../formatImporter';
+import {Vocabulary} from '../../shared/Vocabulary';
 import {createBlocks} from './blocks';
 import {BodyStyleEstimator} from './BodyStyleEstimator';
 import {groupBy} from './collections';
@@ -13,7 +14,6 @@ import {buildParagraphs} from './paragraphs';
 import {buildBoxes, orderBoxes} from './readingOrder';
 import {findRunningHeaders} from './runningHeaders';
 import {segmentPage} from './segments';
-import {Vocabulary} from './Vocabulary';
 
 export interface LayoutOutput {
   addBlock(block: RawBlock): void;

@@ -13,7 +13,7 @@ import {
   startsWithBullet,
   startsWithListMarker,
 } from './textPatterns';
-import type {Vocabulary} from './Vocabulary';
+import type {Vocabulary} from '../../shared/Vocabulary';
 
 /** No font on the phone has a glyph for a private use character. */
 const UNPRINTABLE_CHARS = /[\ue000-\uf8ff\ufffd]|[\udb80-\udbff][\udc00-\udfff]/g;

@@ -1,4 +1,4 @@
-import {startsLowerCase} from '../../txt/line';
+import {startsLowerCase} from '../../shared/characters';
 import {hasSameFontSize, isSmallerThan, type Line, type Paragraph} from './model';
 import {endsSentence, isCaption, startsWithListMarker} from './textPatterns';
 

@@ -1,5 +1,5 @@
-import {isWideChar} from '../../txt/line';
-import type {Vocabulary} from './Vocabulary';
+import {isWideChar} from '../../shared/characters';
+import type {Vocabulary} from '../../shared/Vocabulary';
 
 /** A line can break after these without a space: an unspaced dash, and a slash in a path. */
 const UNSPACED_END = /[^ ][—–/]$/;

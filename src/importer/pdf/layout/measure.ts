@@ -1,4 +1,4 @@
-import {isWideChar} from '../../txt/line';
+import {isWideChar} from '../../shared/characters';
 import {overlapsHorizontally, type Line, type TextBox} from './model';
 import {continuesSentence} from './textPatterns';
 

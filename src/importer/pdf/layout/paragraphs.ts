@@ -1,4 +1,4 @@
-import {startsLowerCase} from '../../txt/line';
+import {startsLowerCase} from '../../shared/characters';
 import {groupConsecutive} from './collections';
 import {findWrapEdges, isFullLine} from './measure';
 import {hasSameFontSize, type BodyStyle, type Line, type Paragraph, type TextBox} from './model';

@@ -1,4 +1,4 @@
-import {formatSubscript, formatSuperscript} from '../../inline/superscript';
+import {formatSubscript, formatSuperscript} from '../../shared/superscript';
 import {groupConsecutive} from './collections';
 import type {PositionedText, Run} from './model';
 import {joinOverprinted, overprintsRun} from './overprint';

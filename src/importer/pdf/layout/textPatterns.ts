@@ -1,4 +1,4 @@
-import {endsSentence as endsInStop, isWideChar, startsLowerCase} from '../../txt/line';
+import {endsSentence as endsInStop, isWideChar, startsLowerCase} from '../../shared/characters';
 
 /** Word processors take their bullets from symbol fonts, in the private use area. */
 const BULLET = /^[•◦▪▫‣⁃●○■□◆◇❖►▶▸➢➤✓✔·∙\uf000-\uf0ff] ?/;

@@ -1,4 +1,4 @@
-import {isWideChar} from '../../txt/line';
+import {isWideChar} from '../../shared/characters';
 import {groupConsecutive} from './collections';
 import type {PositionedText, Run} from './model';
 

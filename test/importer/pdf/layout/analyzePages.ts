@@ -1,7 +1,7 @@
 import type {RawBlock} from '../../../../src/importer/formatImporter';
 import {LayoutAnalyzer} from '../../../../src/importer/pdf/layout/LayoutAnalyzer';
 import type {OutlineEntry, Run} from '../../../../src/importer/pdf/layout/model';
-import {isWideChar} from '../../../../src/importer/txt/line';
+import {isWideChar} from '../../../../src/importer/shared/characters';
 import {PAGE_HEIGHT, PAGE_WIDTH, stackLines, type TextSpec, type TextStyle} from '../buildPdf';
 
 /** Three full lines of running text and a short one, which fix the body's size and measure. */

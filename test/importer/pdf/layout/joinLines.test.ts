@@ -1,5 +1,5 @@
 import {joinLines} from '../../../../src/importer/pdf/layout/joinLines';
-import {Vocabulary} from '../../../../src/importer/pdf/layout/Vocabulary';
+import {Vocabulary} from '../../../../src/importer/shared/Vocabulary';
 
 /** Joins `texts` as a paragraph of a document that also has the lines `otherTexts`. */
 function joinTexts(texts: string[], otherTexts: string[] = []): string {

@@ -1,9 +1,7 @@
-import {checkNestingDepth} from '../archive/limits';
+import {isReferenceField} from '../shared/isReferenceField';
+import {checkNestingDepth} from '../shared/limits';
 
 const MAX_INSTRUCTION_CHAR_COUNT = 64;
-const NOTE_REFERENCE = /^\s*NOTEREF\b/i;
-/** EndNote, Zotero and Mendeley insert citations as ADDIN fields. */
-const CITATION = /^\s*(?:CITATION\b|ADDIN\s+(?:EN\.CITE|ZOTERO_ITEM|CSL_CITATION))/i;
 
 interface Field {
   instruction: string;
@@ -27,10 +25,7 @@ export class FieldStack {
 
   /** True in a field whose raised result refers to a note or a source. */
   get isInReference(): boolean {
-    const instruction = this.field?.instruction;
-    return (
-      instruction !== undefined && (NOTE_REFERENCE.test(instruction) || CITATION.test(instruction))
-    );
+    return this.field !== undefined && isReferenceField(this.field.instruction);
   }
 
   /** Applies the `fldCharType` of a `fldChar` element. */

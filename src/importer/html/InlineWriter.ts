@@ -1,6 +1,4 @@
-import {formatSubscript, formatSuperscript} from '../inline/superscript';
-import type {Attributes, ElementRole} from './classifyElement';
-import {formatMathOperand, formatMathMlElement, type MathOperand} from './formatMath';
+import {formatMathOperand, type MathOperand} from '../shared/formatMath';
 import {
   getMarkerReplacement,
   isAttachedNumber,
@@ -10,8 +8,11 @@ import {
   isNoteLinkText,
   isNoteReferenceText,
   isReferenceResidue,
-} from './markers';
-import {ParagraphBuffer} from './paragraphBuffer';
+} from '../shared/markers';
+import {ParagraphBuffer} from '../shared/ParagraphBuffer';
+import {formatSubscript, formatSuperscript} from '../shared/superscript';
+import type {Attributes, ElementRole} from './classifyElement';
+import {formatMathMlElement} from './formatMathMlElement';
 
 /** Runs when an element closes. */
 export type CloseAction = () => void;

@@ -1,5 +1,5 @@
 import type {FormatImporter} from '../../../src/importer/formatImporter';
-import {collectBlocks} from '../support/collectBlocks';
+import {collectBlocks} from './collectBlocks';
 
 /** Imports `bytes` and returns one line a block, with "#" before a heading and "-" before an item. */
 export async function readOutline(importer: FormatImporter, bytes: Uint8Array): Promise<string[]> {

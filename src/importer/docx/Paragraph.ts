@@ -1,9 +1,9 @@
 import type {RawBlock} from '../formatImporter';
-import {isCitationText} from '../html/markers';
-import {ParagraphBuffer} from '../html/paragraphBuffer';
-import {formatSubscript, formatSuperscript} from '../inline/superscript';
-import {parseListItem} from '../txt/listMarker';
-import type {ListCounters} from './listCounters';
+import {parseListItem} from '../shared/listMarker';
+import {isCitationText} from '../shared/markers';
+import {ParagraphBuffer} from '../shared/ParagraphBuffer';
+import {formatSubscript, formatSuperscript} from '../shared/superscript';
+import type {ListCounters} from './ListCounters';
 import type {Properties} from './properties';
 import type {StyleResolver} from './readStyles';
 

@@ -1,4 +1,4 @@
-import {startsLowerCase} from '../../txt/line';
+import {startsLowerCase} from './characters';
 
 const LETTERS = 'a-zß-öø-ɏά-ώа-џ';
 const WORD = new RegExp(`[${LETTERS}-]+`, 'g');

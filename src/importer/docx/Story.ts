@@ -1,6 +1,6 @@
 import type {RawBlock} from '../formatImporter';
-import {TableWriter} from '../html/tableWriter';
-import {Paragraph, type Definitions} from './paragraph';
+import {TableWriter} from '../shared/TableWriter';
+import {Paragraph, type Definitions} from './Paragraph';
 
 /** Past this count, deferred blocks are written where they stand, which bounds each write. */
 const MAX_DEFERRED_BLOCK_COUNT = 1000;

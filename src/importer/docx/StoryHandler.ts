@@ -1,13 +1,13 @@
 import {getAttribute, type XmlAttributes, type XmlHandler} from '../archive/xml';
 import type {RawBlock} from '../formatImporter';
-import {isNoteReferenceText} from '../html/markers';
-import {FieldStack} from './fieldStack';
+import {isNoteReferenceText} from '../shared/markers';
+import {FieldStack} from './FieldStack';
 import {getSymbolText} from './getSymbolText';
-import {MathWriter} from './mathWriter';
-import type {Definitions} from './paragraph';
+import {MathWriter} from './MathWriter';
+import type {Definitions} from './Paragraph';
 import {readProperty, type Properties} from './properties';
 import {removeFormatting} from './removeFormatting';
-import {Story} from './story';
+import {Story} from './Story';
 
 /** Deleted and moved-away content, former formatting, ruby annotations and form metadata. */
 const SKIPPED_NAMES = new Set([

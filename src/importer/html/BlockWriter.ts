@@ -1,10 +1,10 @@
 import type {RawBlock} from '../formatImporter';
+import type {LineMode} from '../shared/joinLines';
+import {TableWriter} from '../shared/TableWriter';
 import type {Attributes, ElementRole} from './classifyElement';
-import type {CloseAction, InlineWriter} from './inlineWriter';
-import type {LineMode} from './joinLines';
+import type {CloseAction, InlineWriter} from './InlineWriter';
 import {createListCounter, type ListCounter} from './listCounter';
 import type {StyleTrait} from './stylesheet';
-import {TableWriter} from './tableWriter';
 
 const MAX_HEADING_LEVEL = 6;
 const DEFAULT_ARIA_LEVEL = 2;

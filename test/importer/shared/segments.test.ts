@@ -1,4 +1,4 @@
-import {readSegments} from '../../../src/importer/txt/segments';
+import {readSegments} from '../../../src/importer/shared/segments';
 
 function readTexts(...chunkTexts: string[]): string[] {
   const chunks = chunkTexts.map(text => ({text, progress: 0}));

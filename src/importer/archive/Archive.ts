@@ -1,9 +1,9 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {ImportError} from '../../domain/errors';
 import type {ImportContext} from '../formatImporter';
-import {getDeclaredEncoding} from '../html/getDeclaredEncoding';
+import {getDeclaredEncoding} from '../shared/getDeclaredEncoding';
+import {checkLimit, MAX_EXCESS_BYTE_COUNT, MAX_INFLATED_BYTE_COUNT} from '../shared/limits';
 import {createChunkReader} from './createChunkReader';
-import {checkLimit, MAX_EXCESS_BYTE_COUNT, MAX_INFLATED_BYTE_COUNT} from './limits';
 import {normalizeEntryName} from './paths';
 import {readZipDirectory, type ZipEntry} from './readZipDirectory';
 

@@ -1,4 +1,4 @@
-import {formatSubscript, formatSuperscript} from '../../../src/importer/inline/superscript';
+import {formatSubscript, formatSuperscript} from '../../../src/importer/shared/superscript';
 
 describe('formatSuperscript', () => {
   it.each([

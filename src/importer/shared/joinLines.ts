@@ -1,3 +1,5 @@
+import {endsSentence, isWideChar, startsLowerCase} from './characters';
+
 /** How the forced line breaks of a paragraph are read. */
 export type LineMode =
   /** One block, as in a heading. */
@@ -18,22 +20,12 @@ const CJK_LINE_WRAP = new RegExp(
   `(${CJK_CHAR.source})[ \\t]*(?:\\r\\n?|\\n)[ \\t]*(?=${CJK_CHAR.source})`,
   'g',
 );
-const SENTENCE_END = /[.!?:…。！？：]["'”’»«)」』）]*$/;
 
 /** Removes source line ends between Chinese or Japanese characters, where they are no space. */
 export function removeCjkLineWraps(text: string): string {
   return (text.includes('\n') || text.includes('\r')) && CJK_CHAR.test(text)
     ? text.replace(CJK_LINE_WRAP, '$1')
     : text;
-}
-
-/** True if `line` stops inside a sentence. */
-function isUnfinished(line: string): boolean {
-  return line !== '' && !SENTENCE_END.test(line.slice(-4));
-}
-
-function startsInLowerCase(line: string): boolean {
-  return line.charAt(0) !== line.charAt(0).toUpperCase();
 }
 
 /** Returns the text that joins `nextLine` to `line`, or null if `nextLine` starts a block. */
@@ -46,20 +38,20 @@ function getLineSeparator(
   if (mode === 'joined' || mode === 'separate') {
     return mode === 'joined' ? ' ' : null;
   }
-  if (!isUnfinished(line)) {
+  if (line === '' || endsSentence(line)) {
     return null;
   }
-  if (CJK_CHAR.test(line.slice(-1)) && CJK_CHAR.test(nextLine.charAt(0))) {
+  if (isWideChar(line.slice(-1)) && isWideChar(nextLine.charAt(0))) {
     return line.length >= MIN_WRAPPED_CJK_CHAR_COUNT ? '' : null;
   }
-  const isContinuation = mode === 'prose' && startsInLowerCase(nextLine);
+  const isContinuation = mode === 'prose' && startsLowerCase(nextLine);
   return isContinuation || (isHardWrapped && line.length >= MIN_WRAPPED_CHAR_COUNT) ? ' ' : null;
 }
 
 /** Returns the non-empty block texts for the trimmed `lines` of one paragraph. */
 export function joinLines(lines: readonly string[], mode: LineMode): string[] {
   // In verse or a list of titles no line starts in lower case, however long the lines are.
-  const isHardWrapped = lines.length > 1 && lines.slice(1).some(startsInLowerCase);
+  const isHardWrapped = lines.length > 1 && lines.slice(1).some(startsLowerCase);
   const texts: string[] = [];
   let previousLine = '';
   for (const line of lines) {

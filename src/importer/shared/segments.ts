@@ -2,6 +2,7 @@ import {MAX_BLOCK_CHAR_COUNT} from '../../domain/document';
 import type {TextChunk} from '../decodeText';
 import {findSplitIndex} from '../findSplitIndex';
 
+/** About 15 ms of dense markup on Hermes. */
 const CHUNK_CHAR_COUNT = 16 * 1024;
 /** A longer line is cut, which bounds the work per segment. It would span several blocks anyway. */
 const MAX_LINE_CHAR_COUNT = 4 * MAX_BLOCK_CHAR_COUNT;

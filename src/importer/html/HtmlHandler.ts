@@ -1,9 +1,9 @@
 import type {Handler} from 'htmlparser2';
-import {checkLimit, MAX_HTML_DEPTH} from '../archive/limits';
 import type {RawBlock} from '../formatImporter';
-import {BlockWriter} from './blockWriter';
+import {checkLimit, MAX_HTML_DEPTH} from '../shared/limits';
+import {BlockWriter} from './BlockWriter';
 import {classifyElement, isBlockRole, type Attributes, type ElementRole} from './classifyElement';
-import {InlineWriter, type CloseAction} from './inlineWriter';
+import {InlineWriter, type CloseAction} from './InlineWriter';
 import {
   getStyleTraits,
   MAX_STYLESHEET_CHAR_COUNT,

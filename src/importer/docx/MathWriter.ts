@@ -1,6 +1,6 @@
 import type {XmlAttributes} from '../archive/xml';
-import {formatMathOperand, type MathOperand} from '../html/formatMath';
-import type {ParagraphBuffer, TextMark} from '../html/paragraphBuffer';
+import {formatMathOperand, type MathOperand} from '../shared/formatMath';
+import type {ParagraphBuffer, TextMark} from '../shared/ParagraphBuffer';
 import {getValue} from './properties';
 
 const OPERANDS = new Map<string, MathOperand>([
