@@ -6,6 +6,7 @@ const DISPLAY_DURATION_MS = 2500;
 export function showPreviewInterstitial(): void {
   const {surfaceVariant, text} = THEME_COLORS.night;
   const notice = document.createElement('div');
+  notice.id = 'interstitial';
   notice.role = 'status';
   notice.textContent = 'An interstitial ad would show now';
   notice.style.cssText = `

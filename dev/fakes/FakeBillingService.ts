@@ -1,7 +1,12 @@
 import {BillingError} from '../../src/domain/billingErrors';
-import {type OwnedProduct, resolveEntitlement} from '../../src/domain/entitlement';
+import {
+  type Entitlement,
+  type ProductType,
+  type OwnedProduct,
+  resolveEntitlement,
+} from '../../src/domain/entitlement';
 import {systemClock} from '../../src/native/systemClock';
-import type {BillingService, Entitlement, Product, ProductType} from '../../src/service/billing';
+import type {BillingService, Product} from '../../src/service/billing';
 import type {Clock, Unsubscribe} from '../../src/service/device';
 
 export type FakeBillingMode =
@@ -24,7 +29,7 @@ const PRODUCTS: Product[] = [
 ];
 const DEFAULT_DELAY_MS = 400;
 export const SLOW_BILLING_DELAY_MS = 5000;
-export const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** A store with one account, in memory. */
 export class FakeBillingService implements BillingService {

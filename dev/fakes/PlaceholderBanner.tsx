@@ -35,7 +35,7 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     banner: {
       width: 320,
-      maxWidth: '100%',
+      maxWidth: '88%',
       height: 50,
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {spacing} from '../design-system/tokens';
-import {useTheme} from '../design-system/useTheme';
+import {useRowLayout} from './hooks/useRowLayout';
 import {Icon} from './Icon';
 import {ListRow, type ListRowProps} from './ListRow';
 import {Text} from './Text';
-
-/** In points at the default text size. Below it, the value moves under the label. */
-const MIN_WIDTH_FOR_TRAILING_VALUE = 360;
 
 interface GroupRowProps extends Pick<ListRowProps, 'label' | 'description' | 'icon' | 'onPress'> {
   value?: string;
@@ -18,6 +15,7 @@ interface GroupRowProps extends Pick<ListRowProps, 'label' | 'description' | 'ic
 
 /** A pressable row of a `RowGroup`. */
 export function GroupRow({
+  icon,
   label,
   value,
   description,
@@ -25,19 +23,19 @@ export function GroupRow({
   ...props
 }: GroupRowProps) {
   const {t} = useTranslation();
-  const {textScale} = useTheme();
-  const isWide = useWindowDimensions().width / textScale >= MIN_WIDTH_FOR_TRAILING_VALUE;
+  const {hasTrailingValue, hasIcon} = useRowLayout();
   return (
     <ListRow
+      icon={hasIcon ? icon : undefined}
       label={label}
-      description={description ?? (isWide ? undefined : value)}
+      description={description ?? (hasTrailingValue ? undefined : value)}
       aria-label={value === undefined ? label : t('settings.rowLabel', {label, value})}
       accessibilityHint={description}
       aria-busy={accessory === 'spinner'}
       style={styles.row}
       {...props}>
       <View style={styles.trailing}>
-        {isWide && value !== undefined && (
+        {hasTrailingValue && value !== undefined && (
           <Text variant="label" color="textSecondary">
             {value}
           </Text>

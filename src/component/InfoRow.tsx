@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../design-system/tokens';
+import {useRowLayout} from './hooks/useRowLayout';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -11,9 +12,10 @@ interface InfoRowProps {
 
 /** A row of a `RowGroup` that only explains. */
 export function InfoRow({icon, title, message}: InfoRowProps) {
+  const {hasIcon} = useRowLayout();
   return (
     <View style={styles.row}>
-      <Icon name={icon} color="accent" />
+      {hasIcon && <Icon name={icon} color="accent" />}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="label" color="textSecondary">

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Theme} from '../design-system/theme';
 import {radius, spacing} from '../design-system/tokens';
 import {useStyles} from '../design-system/useTheme';
+import {useRowLayout} from './hooks/useRowLayout';
 
 /** A row's padding, icon and gap, so that a divider starts below the label. */
 const DIVIDER_INSET = spacing.lg + 24 + spacing.md;
@@ -10,11 +11,12 @@ const DIVIDER_INSET = spacing.lg + 24 + spacing.md;
 /** A card of rows with dividers between them. */
 export function RowGroup({children}: {children: ReactNode}) {
   const styles = useStyles(createStyles);
+  const {hasIcon} = useRowLayout();
   return (
     <View style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <View style={styles.divider} />}
+          {index > 0 && <View style={[styles.divider, hasIcon && styles.insetDivider]} />}
           {row}
         </Fragment>
       ))}
@@ -31,5 +33,6 @@ const createStyles = ({colors}: Theme) =>
       borderRadius: radius.lg,
       backgroundColor: colors.surface,
     },
-    divider: {height: 1, marginLeft: DIVIDER_INSET, backgroundColor: colors.divider},
+    divider: {height: 1, backgroundColor: colors.divider},
+    insetDivider: {marginLeft: DIVIDER_INSET},
   });

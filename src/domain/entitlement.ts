@@ -1,4 +1,14 @@
-import type {Entitlement, ProductType} from '../service/billing';
+export type ProductType = 'monthly' | 'lifetime';
+
+export interface Entitlement {
+  id: 'no_ads';
+  active: boolean;
+  productType: ProductType | null;
+  /** Null for Lifetime, and for Monthly when the store reports no date. */
+  expiresAt: string | null;
+  /** Whether the store will charge for Monthly again. Buying Lifetime does not cancel it. */
+  isSubscriptionRenewing: boolean;
+}
 
 /** A paid purchase that the store has not refunded. */
 export interface OwnedProduct {
@@ -22,4 +32,9 @@ export function resolveEntitlement(ownedProducts: OwnedProduct[], nowMs: number)
     expiresAt: expiresAtMs === null ? null : new Date(expiresAtMs).toISOString(),
     isSubscriptionRenewing: subscription?.isRenewing ?? false,
   };
+}
+
+/** The store keeps charging for Monthly after a purchase of Lifetime, until the user cancels. */
+export function hasRedundantSubscription(entitlement: Entitlement | null): boolean {
+  return entitlement?.productType === 'lifetime' && entitlement.isSubscriptionRenewing;
 }

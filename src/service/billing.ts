@@ -1,21 +1,10 @@
+import type {Entitlement, ProductType} from '../domain/entitlement';
 import type {Unsubscribe} from './device';
-
-export type ProductType = 'monthly' | 'lifetime';
 
 export interface Product {
   id: string;
   type: ProductType;
   localizedPrice: string;
-}
-
-export interface Entitlement {
-  id: 'no_ads';
-  active: boolean;
-  productType: ProductType | null;
-  /** Null for Lifetime, and for Monthly when the store reports no date. */
-  expiresAt: string | null;
-  /** Whether the store will charge for Monthly again. Buying Lifetime does not cancel it. */
-  isSubscriptionRenewing: boolean;
 }
 
 /** Every method rejects with a `BillingError`. An unreachable store never reports "inactive". */

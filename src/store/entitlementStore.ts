@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 import {BillingError, getBillingErrorCode} from '../domain/billingErrors';
-import type {Entitlement, Product, ProductType} from '../service/billing';
+import type {Entitlement, ProductType} from '../domain/entitlement';
+import type {Product} from '../service/billing';
 import type {Services} from '../service/services';
 import type {SettingsStore} from './settingsStore';
 
@@ -87,7 +88,11 @@ export function createEntitlementStore(
         if (get().purchasingProductType !== null) {
           return;
         }
-        set({purchasingProductType: type, pendingProductType: null});
+        set({purchasingProductType: type});
+        // The store reports no rejection of a pending payment, so a new attempt replaces it.
+        if (get().pendingProductType === type) {
+          set({pendingProductType: null});
+        }
         try {
           get().receiveEntitlement(await billing.purchase(id));
         } catch (error) {

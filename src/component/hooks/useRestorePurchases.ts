@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {getBillingErrorCode} from '../../domain/billingErrors';
 import {useEntitlements} from '../../store/useEntitlements';
 
@@ -13,6 +14,8 @@ const RESULT_MESSAGE_KEYS = {
 export function useRestorePurchases() {
   const restore = useEntitlements(state => state.restore);
   const [status, setStatus] = useState<keyof typeof RESULT_MESSAGE_KEYS>('idle');
+  // A purchase on another screen would make the result false.
+  useFocusEffect(useCallback(() => () => setStatus('idle'), []));
 
   async function restorePurchases(): Promise<void> {
     if (status === 'restoring') {

@@ -10,7 +10,8 @@ import {
   restorePurchases,
 } from 'react-native-iap';
 import {BillingError} from '../../domain/billingErrors';
-import type {BillingService, Entitlement, Product} from '../../service/billing';
+import type {Entitlement} from '../../domain/entitlement';
+import type {BillingService, Product} from '../../service/billing';
 import type {Clock} from '../../service/device';
 import {systemClock} from '../systemClock';
 import {findProductType, PRODUCT_IDS} from './productIds';

@@ -1,4 +1,4 @@
-import type {ProductType} from '../../service/billing';
+import type {ProductType} from '../../domain/entitlement';
 
 /** App Store Connect and the Play Console must list the products under these ids. */
 export const PRODUCT_IDS: Record<ProductType, string> = {

@@ -13,7 +13,7 @@ import {findProductType} from './productIds';
 import {toPurchaseError} from './storeErrors';
 
 /** How long the result event may follow the end of `requestPurchase`. */
-export const PURCHASE_EVENT_TIMEOUT_MS = 5000;
+const PURCHASE_EVENT_TIMEOUT_MS = 5000;
 
 /**
  * Shows the store's purchase sheet. Resolves with null when the store delivers no transaction: the

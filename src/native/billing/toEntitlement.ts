@@ -1,6 +1,5 @@
 import type {Purchase} from 'react-native-iap';
-import {type OwnedProduct, resolveEntitlement} from '../../domain/entitlement';
-import type {Entitlement} from '../../service/billing';
+import {type Entitlement, type OwnedProduct, resolveEntitlement} from '../../domain/entitlement';
 import {findProductType} from './productIds';
 
 function isPaid(purchase: Purchase): boolean {

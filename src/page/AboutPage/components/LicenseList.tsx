@@ -51,7 +51,7 @@ const createStyles = ({colors}: Theme) =>
     notice: {
       gap: spacing.sm,
       marginHorizontal: SCREEN_MARGIN,
-      marginBottom: spacing.sm,
+      marginVertical: spacing.xs,
       padding: spacing.lg,
       borderRadius: radius.md,
       backgroundColor: colors.surfaceVariant,

@@ -4,6 +4,7 @@ import {Button} from '../../../component/Button';
 import {useAnnouncement} from '../../../component/hooks/useAnnouncement';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
 import {Text} from '../../../component/Text';
+import {hasRedundantSubscription} from '../../../domain/entitlement';
 import {useEntitlements} from '../../../store/useEntitlements';
 import {getStatusMessageKey} from '../domain/getStatusMessageKey';
 import type {Purchase} from '../hooks/usePurchase';
@@ -17,8 +18,7 @@ export function AdFreeView({purchase}: {purchase: Purchase}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const entitlement = useEntitlements(state => state.entitlement);
-  const isRenewing = entitlement?.isSubscriptionRenewing ?? false;
-  const mustCancelSubscription = entitlement?.productType === 'lifetime' && isRenewing;
+  const mustCancelSubscription = hasRedundantSubscription(entitlement);
   const canUpgrade = entitlement?.productType === 'monthly' && !purchase.hasSucceeded;
   const date = entitlement?.expiresAt && new Date(entitlement.expiresAt);
   const message = t(getStatusMessageKey(entitlement), {date});
@@ -32,7 +32,7 @@ export function AdFreeView({purchase}: {purchase: Purchase}) {
         message={message}
       />
       {canUpgrade && <ProductList productTypes={['lifetime']} purchase={purchase} />}
-      {canUpgrade && isRenewing && (
+      {canUpgrade && entitlement.isSubscriptionRenewing && (
         <Text variant="caption" color="textSecondary" style={layoutStyles.centeredText}>
           {t('paywall.upgradeHint')}
         </Text>

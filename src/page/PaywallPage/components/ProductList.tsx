@@ -6,7 +6,7 @@ import {useLoad} from '../../../component/hooks/useLoad';
 import {Spinner} from '../../../component/Spinner';
 import {useStyles} from '../../../design-system/useTheme';
 import {BillingError} from '../../../domain/billingErrors';
-import type {ProductType} from '../../../service/billing';
+import type {ProductType} from '../../../domain/entitlement';
 import {useObservable, useServices} from '../../../store/AppContext';
 import type {Purchase} from '../hooks/usePurchase';
 import {createPaywallStyles} from '../styles/paywallStyles';

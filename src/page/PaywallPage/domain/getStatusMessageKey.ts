@@ -1,4 +1,4 @@
-import type {Entitlement} from '../../../service/billing';
+import type {Entitlement} from '../../../domain/entitlement';
 
 /** Describes an ad-free user's plan. `entitlement` is null until the store has replied. */
 export function getStatusMessageKey(entitlement: Entitlement | null) {

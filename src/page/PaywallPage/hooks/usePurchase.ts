@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {type BillingErrorCode, getBillingErrorCode} from '../../../domain/billingErrors';
-import type {Product, ProductType} from '../../../service/billing';
+import type {ProductType} from '../../../domain/entitlement';
+import type {Product} from '../../../service/billing';
 import {useEntitlements} from '../../../store/useEntitlements';
 
 interface PurchaseAttempt {

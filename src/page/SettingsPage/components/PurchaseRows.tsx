@@ -4,6 +4,7 @@ import {GroupRow} from '../../../component/GroupRow';
 import {useAnnouncement} from '../../../component/hooks/useAnnouncement';
 import {useRestorePurchases} from '../../../component/hooks/useRestorePurchases';
 import {RowGroup} from '../../../component/RowGroup';
+import {hasRedundantSubscription} from '../../../domain/entitlement';
 import {useSettings} from '../../../store/AppContext';
 import {useEntitlements} from '../../../store/useEntitlements';
 
@@ -27,13 +28,17 @@ export function PurchaseRows() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const adFree = useSettings(state => state.adFree);
-  const productType = useEntitlements(state => state.entitlement?.productType);
+  const entitlement = useEntitlements(state => state.entitlement);
+  const productType = entitlement?.productType;
   return (
     <RowGroup>
       <GroupRow
         icon={adFree ? 'check-decagram-outline' : 'star-four-points-outline'}
         label={t(adFree ? 'settings.adFree' : 'settings.removeAds')}
         value={productType ? t(`billing.plans.${productType}`) : undefined}
+        description={
+          hasRedundantSubscription(entitlement) ? t('paywall.cancelSubscription') : undefined
+        }
         onPress={() => navigation.navigate('Paywall')}
       />
       <RestoreRow />
