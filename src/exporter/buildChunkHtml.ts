@@ -6,7 +6,7 @@ import type {PrintBlock} from './printBlocks';
 /** The renderer's WebView runs scripts and can reach the network. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 const MARKUP_CHARACTER = /[&<>]/;
-const LIST_NUMBER = /^\(?(?:\d+(?:\.\d+)*|[a-z]|[ivxlcdm]+)[.)] /i;
+const LIST_NUMBER = /^\(?(?:\d{1,4}(?:\.\d{1,3}){0,3}|[a-z]|[ivxlc]{2,6})[.)] (?=.)/i;
 const BULLET = '• ';
 
 export interface ChunkOptions {
@@ -55,8 +55,11 @@ export async function buildChunkHtml(
   const parts = [
     '<!doctype html><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
-    `<style>${styleSheet}</style><div style="height: ${topOffset}pt"></div>`,
+    `<style>${styleSheet}</style>`,
   ];
+  if (topOffset > 0) {
+    parts.push(`<div class="offset" style="height: ${topOffset}pt"></div>`);
+  }
   if (title !== null) {
     parts.push(`<header dir="auto">${buildTextHtml(title, bionicIntensity)}</header>`);
   }

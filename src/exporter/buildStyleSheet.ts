@@ -1,16 +1,12 @@
 import type {PdfRenderer} from '../service/pdfRenderer';
-import {BLOCK_GAPS, DESCENDER_OVERFLOW_EM, HEADING_SCALES, type PrintStyle} from './printStyle';
+import {BLOCK_GAPS, getFont, HEADING_SCALES, type PrintStyle} from './printStyle';
 
-const LITERATA_FILES = {400: 'Literata.ttf', 700: 'Literata_bold.ttf'};
-const OPEN_DYSLEXIC_FILES = {400: 'OpenDyslexic.otf', 700: 'OpenDyslexic_bold.otf'};
 const TITLE_SCALE = 1.8;
-/** In points. A larger title would fit only a few letters on a line. */
-const MAX_TITLE_FONT_SIZE = 60;
 const MAX_HEADING_LINE_SPACING = 1.3;
 const LIST_INDENT_EM = 1.8;
 
-async function buildFontFaces(renderer: PdfRenderer, {dyslexiaFont}: PrintStyle): Promise<string> {
-  const fontFiles = Object.entries(dyslexiaFont ? OPEN_DYSLEXIC_FILES : LITERATA_FILES);
+async function buildFontFaces(renderer: PdfRenderer, style: PrintStyle): Promise<string> {
+  const fontFiles = Object.entries(getFont(style).files);
   const rules = fontFiles.map(async ([weight, fileName]) => {
     const url = `data:font/sfnt;base64,${await renderer.readFontBase64(fileName)}`;
     return `@font-face { font-family: Reading; font-weight: ${weight}; src: url(${url}) }`;
@@ -21,6 +17,11 @@ async function buildFontFaces(renderer: PdfRenderer, {dyslexiaFont}: PrintStyle)
 /** Blocks have only a top margin, so a chunk can continue directly below the previous one. */
 export async function buildStyleSheet(renderer: PdfRenderer, style: PrintStyle): Promise<string> {
   const {fontSize, lineSpacing, letterSpacing, bionicIntensity} = style;
+  const headingLineSpacing = Math.min(lineSpacing, MAX_HEADING_LINE_SPACING);
+  // Glyphs overflow a tight line. Without this padding, a page edge cuts them and the adjacent
+  // page prints the rest.
+  const pagePaddingEm =
+    ((getFont(style).glyphHeight - headingLineSpacing) / 2) * HEADING_SCALES[0]!;
   const headingSizes = HEADING_SCALES.map(
     (scale, index) => `h${index + 1} { font-size: ${scale}em }`,
   );
@@ -36,15 +37,16 @@ export async function buildStyleSheet(renderer: PdfRenderer, style: PrintStyle):
       word-wrap: break-word;
       orphans: 2;
       widows: 2;
-      padding-bottom: ${DESCENDER_OVERFLOW_EM}em;
+      padding: ${pagePaddingEm}em 0;
       box-decoration-break: clone;
     }
+    .offset { margin-top: -${pagePaddingEm}em }
     a { display: block; height: 1px; margin-top: -1px; break-before: avoid }
     a:first-child { margin: 0 0 -1px; break-after: avoid }
     b { font-weight: 700; color: #000 }
     header, h1, h2, h3, h4, h5, h6 {
       font-weight: 400;
-      line-height: ${Math.min(lineSpacing, MAX_HEADING_LINE_SPACING)};
+      line-height: ${headingLineSpacing};
       color: #000;
       break-inside: avoid;
       break-after: avoid;
@@ -53,7 +55,7 @@ export async function buildStyleSheet(renderer: PdfRenderer, style: PrintStyle):
     h1 + h2, h2 + h3, h3 + h4 { margin-top: ${BLOCK_GAPS.paragraph}em }
     ${headingSizes.join('\n')}
     header {
-      font-size: ${Math.min(fontSize * TITLE_SCALE, MAX_TITLE_FONT_SIZE)}pt;
+      font-size: ${TITLE_SCALE}em;
       padding-bottom: 0.4em;
       border-bottom: 0.75pt solid #999;
       margin-bottom: 0.7em;

@@ -1,9 +1,6 @@
 import type {Block} from '../domain/document';
-import {BLOCK_GAPS, HEADING_SCALES, type PrintStyle} from './printStyle';
+import {BLOCK_GAPS, getFont, HEADING_SCALES, type PrintStyle} from './printStyle';
 
-/** Mean advance of a character of prose in em, measured on printed pages. */
-const LITERATA_ADVANCE = 0.49;
-const OPEN_DYSLEXIC_ADVANCE = 0.76;
 /** The mean number of characters that word wrapping leaves unused at the end of a line. */
 const UNUSED_CHAR_COUNT = 3;
 /** Everything but CJK characters, which are one em wide. */
@@ -12,10 +9,11 @@ const NARROW_RUN = /[^\u2e80-\ud7ff\uf900-\uffef]+/g;
 /** Returns the estimated height of `block` as a fraction of a page. */
 export function estimatePageFraction(
   {kind, text, headingLevel}: Pick<Block, 'kind' | 'text' | 'headingLevel'>,
-  {fontSize, lineSpacing, letterSpacing, dyslexiaFont, layout}: PrintStyle,
+  style: PrintStyle,
 ): number {
+  const {fontSize, lineSpacing, letterSpacing, layout} = style;
   const blockFontSize = fontSize * (HEADING_SCALES[(headingLevel ?? 0) - 1] ?? 1);
-  const narrowAdvance = (dyslexiaFont ? OPEN_DYSLEXIC_ADVANCE : LITERATA_ADVANCE) + letterSpacing;
+  const narrowAdvance = getFont(style).meanAdvance + letterSpacing;
   const wideCount = text.replace(NARROW_RUN, '').length;
   const lineWidthEm = (layout.width - 2 * layout.margin) / blockFontSize;
   const wrappedWidthEm = Math.max(1, lineWidthEm - UNUSED_CHAR_COUNT * narrowAdvance);

@@ -3,8 +3,8 @@ import {truncateText} from '../domain/truncateText';
 const SUFFIX = ' – bionic.pdf';
 const MAX_NAME_BYTE_COUNT = 255;
 const FALLBACK_STEM = 'Fovea';
-/** What Android, iOS, Windows or FAT rejects, and the controls that reorder a displayed name. */
-const RESERVED_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+/** What a file system rejects, a lone surrogate, or a control that reorders a displayed name. */
+const RESERVED_CHARACTER = /^[/\\:*?"<>|\0-\x1f\x7f-\x9f\ud800-\udfff\u202a-\u202e\u2066-\u2069]$/;
 /** A leading dot hides a file. */
 const LEADING_DOTS = /^[.\s]+/;
 
@@ -14,8 +14,8 @@ function getStoredByteCount(name: string): number {
 }
 
 export function getExportFileName(title: string): string {
-  let stem = title.replace(RESERVED_CHARACTERS, '_').replace(LEADING_DOTS, '');
-  stem = truncateText(stem, MAX_NAME_BYTE_COUNT);
+  const characters = Array.from(title, character => character.replace(RESERVED_CHARACTER, '_'));
+  let stem = truncateText(characters.join('').replace(LEADING_DOTS, ''), MAX_NAME_BYTE_COUNT);
   while (getStoredByteCount(stem + SUFFIX) > MAX_NAME_BYTE_COUNT) {
     stem = truncateText(stem, stem.length - 1);
   }

@@ -2,7 +2,7 @@ import type {PrintBlock} from './printBlocks';
 
 /** Android abandons a render after 30 s. Its cost grows with both characters and pages. */
 export const MAX_CHUNK_CHAR_COUNT = 40_000;
-export const MAX_CHUNK_PAGE_COUNT = 60;
+export const MAX_CHUNK_PAGE_COUNT = 40;
 
 function findLimitIndex(blocks: PrintBlock[], startIndex: number): number {
   let charCount = 0;

@@ -6,6 +6,7 @@ import {
   type PDFObjectCopier,
   PDFStream,
 } from '@cantoo/pdf-lib';
+import {latin1toString} from '@exodus/bytes/single-byte.js';
 import type {Checkpoint} from '../../domain/checkpoint';
 
 const CHAR_PROCS = PDFName.of('CharProcs');
@@ -26,7 +27,7 @@ export class GlyphPool {
         const copiedFont = copier.copy(font);
         const glyphs = PDFDict.withContext(copiedFont.context);
         for (const [name, sourceRef] of sourceGlyphs.entries()) {
-          const content = source.lookup(sourceRef, PDFStream).getContentsString();
+          const content = latin1toString(source.lookup(sourceRef, PDFStream).getContents());
           const ref = this.refsByContent.get(content) ?? copier.copy(sourceRef);
           this.refsByContent.set(content, ref);
           glyphs.set(name, ref);

@@ -43,8 +43,7 @@ export class PdfMerger {
   private readonly pageNumberFontRef: PDFRef;
   private readonly pageRefs: PDFRef[] = [];
   private readonly outlineEntries: OutlineEntry[] = [];
-  /** Reserved early, because a heading on a partial page links to the completed page. */
-  private nextPageRef: PDFRef;
+  private pageCount = 0;
   private partialPage: PartialPage | null = null;
 
   constructor(
@@ -55,7 +54,6 @@ export class PdfMerger {
     this.writer = new PdfFileWriter(appendBytes, checkpoint);
     const {context} = this.writer;
     this.pageTreeRef = context.nextRef();
-    this.nextPageRef = context.nextRef();
     this.pageNumberFontRef = context.register(context.obj(PAGE_NUMBER_FONT));
   }
 
@@ -76,6 +74,9 @@ export class PdfMerger {
     await this.glyphPool.copyFonts(source.context, copier, this.checkpoint);
 
     const sourcePages = source.getPages();
+    if (sourcePages.length === 0) {
+      throw new Error(`Rendered chunk has no pages: blockCount=${blocks.length}`);
+    }
     for (const sourcePage of sourcePages) {
       const markers = takeMarkers(sourcePage.node);
       this.addOutlineEntries(markers, blocks);
@@ -90,7 +91,7 @@ export class PdfMerger {
       if (hasContinuation && textBottom > this.style.layout.margin + MIN_FREE_HEIGHT) {
         this.partialPage = await createPartialPage(page, textBottom);
       } else {
-        const isOnlyPage = isLast && sourcePages.length === 1 && this.pageRefs.length === 0;
+        const isOnlyPage = isLast && sourcePages.length === 1 && this.pageCount === 0;
         this.addPage(page, {isNumbered: !isOnlyPage});
       }
       await this.checkpoint(0);
@@ -101,7 +102,7 @@ export class PdfMerger {
   /** Completes the file and returns its page count. */
   async finish(title: string): Promise<number> {
     const {context} = this.writer;
-    const pageCount = this.pageRefs.length;
+    const {pageCount} = this;
     context.assign(
       this.pageTreeRef,
       context.obj({Type: 'Pages', Kids: this.pageRefs, Count: pageCount}),
@@ -120,6 +121,11 @@ export class PdfMerger {
     return pageCount;
   }
 
+  /** A heading on a partial page needs the reference before the page is complete. */
+  private getCurrentPageRef(): PDFRef {
+    return (this.pageRefs[this.pageCount] ??= this.writer.context.nextRef());
+  }
+
   private addOutlineEntries(markers: Marker[], blocks: PrintBlock[]): void {
     for (const {blockIndex, y} of markers) {
       const block = blocks[blockIndex];
@@ -128,7 +134,7 @@ export class PdfMerger {
         this.outlineEntries.push({
           title,
           level: block.headingLevel,
-          pageRef: this.nextPageRef,
+          pageRef: this.getCurrentPageRef(),
           top: y,
         });
       }
@@ -138,13 +144,12 @@ export class PdfMerger {
   private addPage(page: PDFPageLeaf, {isNumbered}: {isNumbered: boolean}): void {
     const {context} = this.writer;
     if (isNumbered) {
-      drawPageNumber(page, this.pageRefs.length + 1, this.pageNumberFontRef, this.style.layout);
+      drawPageNumber(page, this.pageCount + 1, this.pageNumberFontRef, this.style.layout);
     }
     // The chunk's structure tree is not copied.
     page.delete(PDFName.of('StructParents'));
     page.setParent(this.pageTreeRef);
-    context.assign(this.nextPageRef, page);
-    this.pageRefs.push(this.nextPageRef);
-    this.nextPageRef = context.nextRef();
+    context.assign(this.getCurrentPageRef(), page);
+    this.pageCount += 1;
   }
 }

@@ -1,6 +1,5 @@
 import {PDFName, PDFPageEmbedder, type PDFPageLeaf, type PDFRef} from '@cantoo/pdf-lib';
 import type {PdfPageLayout} from '../../service/pdfRenderer';
-import {DESCENDER_OVERFLOW_EM} from '../printStyle';
 
 /** A chunk's last page, whose text ends at `bottom` points from the page's bottom edge. */
 export interface PartialPage {
@@ -12,6 +11,8 @@ export interface PartialPage {
 export const PAGE_NUMBER_FONT = {Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica'};
 const PAGE_NUMBER_FONT_SIZE = 10;
 const HELVETICA_DIGIT_WIDTH_EM = 0.556;
+/** How far descenders reach below a line at the smallest line spacing. */
+const DESCENDER_OVERFLOW_EM = 0.2;
 
 export async function createPartialPage(page: PDFPageLeaf, bottom: number): Promise<PartialPage> {
   const embedder = await PDFPageEmbedder.for(page);
