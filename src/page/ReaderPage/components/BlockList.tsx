@@ -23,7 +23,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
   const {blockCount} = useReaderSession().content;
   const blocks = useReader(state => state.blocks);
   const alignment = useListAlignment(layout);
-  const {listRef, initialScroll, probePosition} = alignment;
+  const {listRef, initialScroll, probe} = alignment;
   const [isScrollable, setIsScrollable] = useState(true);
   const lastBlock = blocks[blocks.length - 1];
 
@@ -40,6 +40,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
           estimatedItemSize={layout.rows.paragraph.lineHeight * ESTIMATED_LINE_COUNT}
           drawDistance={DRAW_DISTANCE}
           initialScrollIndex={initialScroll}
+          alwaysRender={{keys: alignment.pinnedKeys}}
           maintainVisibleContentPosition
           // The indicator would show the place within the loaded chunks, not within the document.
           showsVerticalScrollIndicator={false}
@@ -51,7 +52,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
             ) : null
           }
           onReady={() => {
-            alignment.startTracking();
+            alignment.finishOpening();
             const list = listRef.current?.getState();
             setIsScrollable(!list || list.contentLength > list.scrollLength);
           }}
@@ -59,16 +60,17 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
           style={layoutStyles.fill}
         />
       )}
-      {probePosition && (
+      {probe && (
         <View
+          key={probe.key}
           aria-hidden
           testID="line-probe"
           onLayout={alignment.alignToProbe}
           style={styles.probe}>
           <BlockText
-            block={probePosition.block}
+            block={probe.position.block}
             layout={layout}
-            textEnd={probePosition.range.end}
+            textEnd={probe.position.range.end}
           />
         </View>
       )}

@@ -10,7 +10,7 @@ import {findIndexByBlock} from '../domain/readerPosition';
 import {useFormatProgress, usePosition, useReader, useReaderSession} from '../hooks/ReaderContext';
 import {createToolbarStyles} from '../styles/toolbarStyles';
 
-const STEP_COUNT = 1_000;
+const MAX_STEP_COUNT = 1_000;
 /** A screen reader adjusts the position by 5 %. */
 const ADJUSTMENT_COUNT = 20;
 
@@ -30,8 +30,9 @@ export function ChapterSlider({outline, previewWordIndex, onPreview}: ChapterSli
   const position = usePosition();
 
   const lastWordIndex = Math.max(0, wordCount - 1);
-  const getWordIndex = (stepIndex: number) => Math.round((stepIndex / STEP_COUNT) * lastWordIndex);
-  const stepIndex = Math.round(getProgress(position.wordIndex, wordCount) * STEP_COUNT);
+  const stepCount = Math.max(1, Math.min(MAX_STEP_COUNT, lastWordIndex));
+  const getWordIndex = (stepIndex: number) => Math.round((stepIndex / stepCount) * lastWordIndex);
+  const stepIndex = Math.round(getProgress(position.wordIndex, wordCount) * stepCount);
   const percentage = formatProgress(position.wordIndex);
   const title = outline.headings[findIndexByBlock(outline.headings, position.block)]?.title;
 
@@ -50,6 +51,7 @@ export function ChapterSlider({outline, previewWordIndex, onPreview}: ChapterSli
   const getChapterButtonProps = (chapter: TextLocation | undefined) => ({
     color: 'textSecondary' as const,
     disabled: chapter === undefined,
+    style: chapter === undefined && styles.disabledChapterButton,
     onPress: () => chapter && jumpTo(toJumpTarget(chapter)),
   });
 
@@ -64,7 +66,7 @@ export function ChapterSlider({outline, previewWordIndex, onPreview}: ChapterSli
         label={t('reader.position')}
         valueText={title ? t('reader.chapterPosition', {title, percentage}) : percentage}
         stepIndex={stepIndex}
-        stepCount={STEP_COUNT}
+        stepCount={stepCount}
         onDragStart={() => onPreview(position.wordIndex)}
         onChange={index => previewWordIndex !== null && onPreview(getWordIndex(index))}
         onDragEnd={finishDrag}

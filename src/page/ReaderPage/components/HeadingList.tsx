@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {LegendList} from '@legendapp/list/react-native';
+import {useTranslation} from 'react-i18next';
 import {StatusView} from '../../../component/StatusView';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
 import {Text} from '../../../component/Text';
@@ -44,13 +44,13 @@ export function HeadingList({headings, onSelect}: HeadingListProps) {
   function renderHeading({item: heading, index}: {item: OutlineHeading; index: number}) {
     const isCurrent = index === currentIndex;
     const percentage = formatProgress(heading.firstWordIndex);
+    const labelKey = isCurrent ? 'reader.currentChapter' : 'reader.chapterPosition';
     const indentCount = Math.min(heading.level - topLevel, MAX_INDENT_COUNT);
     return (
       <Touchable
-        aria-label={t('reader.chapterPosition', {title: heading.title, percentage})}
-        accessibilityHint={isCurrent ? t('reader.currentChapter') : undefined}
+        aria-label={t(labelKey, {title: heading.title, percentage})}
         onPress={() => onSelect(toJumpTarget(heading))}
-        testID={isCurrent ? 'current-chapter' : undefined}
+
         style={[
           styles.headingRow,
           isCurrent && styles.currentHeadingRow,

@@ -15,10 +15,11 @@ export function ImportNotice({notices}: {notices: ImportNotices}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const [isDismissed, setIsDismissed] = useState(false);
-  const {isTruncated, textlessPageCount} = notices;
+  const {isTruncated, textlessPageCount, missingChapterCount} = notices;
   const message = [
     isTruncated && t('reader.truncated', {limit: MAX_DOCUMENT_CHAR_COUNT}),
     textlessPageCount > 0 && t('reader.textlessPages', {count: textlessPageCount}),
+    missingChapterCount > 0 && t('reader.missingChapters', {count: missingChapterCount}),
   ]
     .filter(Boolean)
     .join('\n');

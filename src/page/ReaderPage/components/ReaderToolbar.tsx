@@ -41,14 +41,15 @@ export function ReaderToolbar({isVisible, outline, actions, children}: ReaderToo
     visibility.set(withTiming(isVisible ? 1 : 0, {duration: motionMs.normal}));
   }, [isVisible, visibility]);
   const slideStyle = useAnimatedStyle(() => ({
-    opacity: visibility.get() === 0 ? 0 : 1,
+    // Once hidden, the controls also leave the keyboard's focus order.
+    display: visibility.get() === 0 ? 'none' : 'flex',
     transform: [{translateY: (1 - visibility.get()) * height.get()}],
   }));
 
   return (
     <Animated.View
       aria-hidden={!isVisible}
-      onLayout={event => height.set(event.nativeEvent.layout.height)}
+      onLayout={event => height.set(event.nativeEvent.layout.height || height.get())}
       style={[styles.overlay, slideStyle]}>
       <View style={styles.floatingRow}>
         {previewWordIndex === null ? (

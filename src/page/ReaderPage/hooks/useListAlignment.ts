@@ -1,8 +1,8 @@
 import type {LegendListRef} from '@legendapp/list/react-native';
 import {useLayoutEffect, useMemo, useRef, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
+import type {DocumentBlock} from '../../../domain/document';
 import {getLastLineIndex} from '../domain/lineGeometry';
-import type {ReaderPosition} from '../domain/readerPosition';
 import {useReaderSession} from './ReaderContext';
 import type {ReadingLayout} from './useReadingLayout';
 import {getBlockKey, useScrollTracking} from './useScrollTracking';
@@ -12,7 +12,7 @@ const CONTEXT_LINE_COUNT = {standard: 3, lineFocus: 1};
 
 /** Returns how far below the top of the list the row must start to show line `lineIndex`. */
 function getViewOffset(
-  {block}: ReaderPosition,
+  block: DocumentBlock,
   lineIndex: number,
   isHighlighted: boolean,
   {rows, hasLineFocus, readingLineTop}: ReadingLayout,
@@ -26,7 +26,7 @@ function getViewOffset(
 
 /**
  * Puts the line of the current position at the reading line: on mount, and after each change of
- * layout. While `probePosition` is set, the caller lays out its block's text up to that word and
+ * layout. While `probe` is set, the caller lays out its block's text up to the position's word and
  * passes the result to `alignToProbe`, because the height of that text gives the word's line.
  */
 export function useListAlignment(layout: ReadingLayout) {
@@ -38,43 +38,49 @@ export function useListAlignment(layout: ReadingLayout) {
 
   const request = useMemo(() => {
     const {position, highlight} = reader.getState();
-    const isHighlighted = highlight?.position === position;
-    return {position: position!, isHighlighted, layout, resizeCount};
+    const key = JSON.stringify([layout, resizeCount]);
+    return {key, position: position!, isHighlighted: highlight?.position === position};
   }, [layout, reader, resizeCount]);
+  const {block, range} = request.position;
   const latestRequest = useRef(request);
   useLayoutEffect(() => {
     latestRequest.current = request;
     pauseTracking();
   }, [pauseTracking, request]);
 
-  function getInitialScroll(lineIndex: number) {
-    const {position, isHighlighted} = request;
+  function getScrollTarget(lineIndex: number) {
     return {
-      index: position.block.index - reader.getState().blocks[0]!.index,
-      viewOffset: getViewOffset(position, lineIndex, isHighlighted, layout),
+      index: block.index - reader.getState().blocks[0]!.index,
+      viewOffset: getViewOffset(block, lineIndex, request.isHighlighted, layout),
     };
   }
 
   // A position at the start of its block needs no probe to open.
-  const [initialScroll, setInitialScroll] = useState(() =>
-    request.position.range.start === 0 ? getInitialScroll(0) : null,
+  const [opening, setOpening] = useState(() =>
+    range.start === 0 ? {request, scrollTarget: getScrollTarget(0)} : null,
   );
-  const [measuredRequest, setMeasuredRequest] = useState(initialScroll && request);
+  const [measuredRequest, setMeasuredRequest] = useState(opening?.request);
+  const [alignedRequest, setAlignedRequest] = useState<typeof request>();
+
+  function finishAlignment(finishedRequest: typeof request | undefined): void {
+    if (finishedRequest === latestRequest.current) {
+      setAlignedRequest(finishedRequest);
+      resumeTracking();
+    }
+  }
 
   function alignToProbe({nativeEvent}: LayoutChangeEvent): void {
+    const {height} = nativeEvent.layout;
     // A screen that is not displayed has no layout.
-    if (nativeEvent.layout.height === 0) {
+    if (height === 0) {
       return;
     }
-    const {block} = request.position;
-    const scroll = getInitialScroll(
-      getLastLineIndex(nativeEvent.layout.height, layout.rows[block.kind]),
-    );
+    const scrollTarget = getScrollTarget(getLastLineIndex(height, layout.rows[block.kind]));
     setMeasuredRequest(request);
-    setInitialScroll(current => current ?? scroll);
+    setOpening(current => current ?? {request, scrollTarget});
     void listRef.current
-      ?.scrollToKey({key: getBlockKey(block), viewOffset: scroll.viewOffset, animated: false})
-      .then(() => latestRequest.current === request && resumeTracking());
+      ?.scrollToKey({key: getBlockKey(block), viewOffset: scrollTarget.viewOffset, animated: false})
+      .then(() => finishAlignment(request));
   }
 
   function detectResize({nativeEvent}: LayoutChangeEvent): void {
@@ -86,14 +92,15 @@ export function useListAlignment(layout: ReadingLayout) {
     }
   }
 
-  const isMeasured = measuredRequest === request;
   return {
     listRef,
-    initialScroll,
-    probePosition: isMeasured ? null : request.position,
+    initialScroll: opening?.scrollTarget,
+    probe: measuredRequest === request ? null : request,
+    /** Unless the target row is mounted, an offset past its estimated size lands in a later row. */
+    pinnedKeys: alignedRequest === request ? [] : [getBlockKey(block)],
     alignToProbe,
     detectResize,
     trackScroll,
-    startTracking: () => isMeasured && resumeTracking(),
+    finishOpening: () => finishAlignment(opening?.request),
   };
 }

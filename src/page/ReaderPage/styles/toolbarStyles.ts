@@ -18,6 +18,8 @@ export const createToolbarStyles = ({colors}: Theme) =>
       paddingHorizontal: spacing.sm,
       flexGrow: 1,
     },
+    // A disabled button must not swallow the release of a slider drag that ends over it.
+    disabledChapterButton: {pointerEvents: 'none'},
     buttonRow: {flexDirection: 'row', paddingHorizontal: spacing.xs},
     wideButtonRow: {width: 380},
     button: {
