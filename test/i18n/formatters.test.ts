@@ -41,5 +41,5 @@ test('numbers and percentages follow the language', () => {
 test('a count selects its plural form', () => {
   const {t} = createI18n('fr');
   const texts = [0, 2, 2_000_000].map(count => t('editor.charCount', {count}));
-  expect(texts).toEqual(['0 caractère', '2 caractères', '2\u202f000\u202f000 de caractères']);
+  expect(texts).toEqual(['0 caractère', '2 caractères', '2\u202f000\u202f000 caractères']);
 });
