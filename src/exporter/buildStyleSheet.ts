@@ -14,7 +14,10 @@ async function buildFontFaces(renderer: PdfRenderer, style: PrintStyle): Promise
   return (await Promise.all(rules)).join('\n');
 }
 
-/** Blocks have only a top margin, so a chunk can continue directly below the previous one. */
+/**
+ * Blocks have only a top margin, so a chunk can continue directly below the previous one. Links
+ * are markers: they take no room, and stay with the heading or the text that they mark.
+ */
 export async function buildStyleSheet(renderer: PdfRenderer, style: PrintStyle): Promise<string> {
   const {fontSize, lineSpacing, letterSpacing, bionicIntensity} = style;
   const headingLineSpacing = Math.min(lineSpacing, MAX_HEADING_LINE_SPACING);
@@ -41,8 +44,8 @@ export async function buildStyleSheet(renderer: PdfRenderer, style: PrintStyle):
       box-decoration-break: clone;
     }
     .offset { margin-top: -${pagePaddingEm}em }
-    a { display: block; height: 1px; margin-top: -1px; break-before: avoid }
-    a:first-child { margin: 0 0 -1px; break-after: avoid }
+    a { display: block; height: 1px; margin-bottom: -1px; break-after: avoid }
+    body > a { margin: -1px 0 0; break-before: avoid }
     b { font-weight: 700; color: #000 }
     header, h1, h2, h3, h4, h5, h6 {
       font-weight: 400;

@@ -4,6 +4,7 @@ const SUFFIX = ' – bionic.pdf';
 const MAX_NAME_BYTE_COUNT = 255;
 const FALLBACK_STEM = 'Fovea';
 /** What a file system rejects, a lone surrogate, or a control that reorders a displayed name. */
+// eslint-disable-next-line no-control-regex
 const RESERVED_CHARACTER = /^[/\\:*?"<>|\0-\x1f\x7f-\x9f\ud800-\udfff\u202a-\u202e\u2066-\u2069]$/;
 /** A leading dot hides a file. */
 const LEADING_DOTS = /^[.\s]+/;

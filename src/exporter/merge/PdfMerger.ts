@@ -30,7 +30,7 @@ export interface RenderedChunk {
 }
 
 /** The parser yields to the UI after this many objects. */
-const PARSE_BATCH_SIZE = 100;
+const PARSE_BATCH_SIZE = 50;
 /** In points. A page with less free height than this is not continued. */
 const MIN_FREE_HEIGHT = 36;
 
