@@ -138,7 +138,9 @@ function continuesParagraph(lines: Line[], nextLine: Line, context: BoxContext):
   if (isOpen && startsLowerCase(nextLine.text)) {
     // An inline formula can push two lines of one sentence apart.
     const isWrapped = isNearlyFull(line, context) || HYPHENATED_END.test(line.text);
-    const isLong = isFull || line.text.length >= MIN_WRAPPED_CHAR_COUNT;
+    // Hard-wrapped text on a narrower page leaves the last word of each line on a line of its own.
+    const isOverflow = lines.length > 1 && !line.text.includes(' ');
+    const isLong = isFull || isOverflow || line.text.length >= MIN_WRAPPED_CHAR_COUNT;
     return isWrapped || (isLong && !hasGap && line.isBold === nextLine.isBold);
   }
   if (continuesTitle(line, nextLine, body)) {

@@ -76,6 +76,11 @@ describe('paragraphs', () => {
     ]);
   });
 
+  it('joins a word that overflows a hard-wrapped line', async () => {
+    const lines = [BODY_LINES[0]!, 'then', ...BODY_LINES.slice(1)];
+    expect(await readTexts(stackLines(lines))).toEqual([lines.join(' ')]);
+  });
+
   it('keeps lines of code apart', async () => {
     const code = ['for x in range(9):', 'print(x)'];
     const page = [
