@@ -9,11 +9,12 @@ import {fileService} from './files/fileService';
 import {createIncomingShare} from './incomingShare/createIncomingShare';
 import {keepAwake} from './keepAwake';
 import {outgoingShare} from './outgoingShare';
-import {pdfRenderer} from './pdfRenderer';
+import {deleteTemporaryPdfs, pdfRenderer} from './pdfRenderer';
 import {systemClock} from './systemClock';
 
 /** Call it once: the adapters' listeners last as long as the app. */
 export function createNativeServices(billing: BillingService = createStoreBilling()): Services {
+  void deleteTemporaryPdfs();
   return {
     storage: createKeyValueStorage(),
     files: fileService,

@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 // A cold transform of the app is slow. Loading it here keeps that out of the first test's timeout.
 import '../../src/App';
 import {MAX_FILE_BYTE_COUNT} from '../../src/domain/document';
-import {IOS_CONTAINER} from './support/createFakeFileSystem';
+import {ANDROID_DATA, IOS_CONTAINER} from './support/createFakeFileSystem';
 import {installFakePhone, type FakePhone} from './support/installFakePhone';
 
 type TestingLibrary = typeof import('@testing-library/react-native/pure');
@@ -113,4 +113,12 @@ test('reports a shared URI in private data as unreadable', async () => {
   phone.sendIntent({uri, name: 'a.txt'});
   const screen = await launchApp();
   expect(await screen.findByText(/^Couldn.t read this file/)).toBeTruthy();
+});
+
+test('deletes the temporary PDF of an interrupted export at launch', async () => {
+  const {fileSystem} = installFakePhone('android');
+  fileSystem.addFile(`${ANDROID_DATA}/cache/fovea-render4817265.pdf`, '%PDF');
+  const screen = await launchApp();
+  await screen.findByText('No documents yet');
+  expect(fileSystem.listPaths()).toEqual([]);
 });

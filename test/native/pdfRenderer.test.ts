@@ -71,6 +71,16 @@ test('deletes the partial file after a timeout', async () => {
   expect(fileSystem.listPaths()).toEqual([]);
 });
 
+test('rejects a render that never settles', async () => {
+  const {renderer, convert} = setUp('ios');
+  convert.mockReturnValue(new Promise(() => {}));
+  jest.useFakeTimers();
+  const render = renderer.renderPdf(HTML, A4_LAYOUT, DESTINATION);
+  jest.advanceTimersByTime(60_000);
+  jest.useRealTimers();
+  await expect(render).rejects.toThrow('timed out');
+});
+
 test.each([
   ['ios', '/private/var/containers/Bundle/Application/77AE/Fovea.app/Literata.ttf'],
   ['android', 'apk/assets/fonts/Literata.ttf'],
