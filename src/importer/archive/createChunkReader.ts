@@ -1,3 +1,4 @@
+import {buf as updateCrc32} from 'crc-32';
 import JSZip from 'jszip';
 import {ImportError} from '../../domain/errors';
 import {isolateEntry} from './isolateEntry';
@@ -25,6 +26,8 @@ async function loadEntry(bytes: Uint8Array, entry: ZipEntry): Promise<JSZip.JSZi
 /** Inflates `entry` on demand. The stream is paused while inflated chunks wait to be read. */
 export async function createChunkReader(bytes: Uint8Array, entry: ZipEntry): Promise<ChunkReader> {
   const chunks: Uint8Array[] = [];
+  // JSZip's `checkCRC32` option would inflate the entry a second time, without a size limit.
+  let checksum = 0;
   let isEnded = false;
   let error: ImportError | null = null;
   let notifyReader = () => {};
@@ -54,6 +57,12 @@ export async function createChunkReader(bytes: Uint8Array, entry: ZipEntry): Pro
     if (error) {
       throw error;
     }
-    return chunks.shift() ?? null;
+    const chunk = chunks.shift();
+    if (chunk) {
+      checksum = updateCrc32(chunk, checksum);
+    } else if (checksum !== entry.checksum) {
+      throw new ImportError('corrupt', `ZIP entry checksum ${checksum} is not ${entry.checksum}`);
+    }
+    return chunk ?? null;
   };
 }

@@ -11,6 +11,8 @@ const MAX_COMMENT_LENGTH = 0xffff;
 export interface ZipEntry {
   name: string;
   method: number;
+  /** The CRC-32 of the inflated data, as a signed integer. */
+  checksum: number;
   inflatedSize: number;
   compressedSize: number;
   localOffset: number;
@@ -61,8 +63,9 @@ function applyZip64Field(entry: ZipEntry, view: DataView, start: number, end: nu
 }
 
 /**
- * Lists the entries of a ZIP archive. JSZip cannot do that here: it visits every byte and every
- * entry of an archive in one blocking call, and it does not expose the sizes that the limits need.
+ * Lists the entries of a ZIP archive. `JSZip.loadAsync` rewrites every byte of its input in one
+ * blocking loop, whatever the input type or options: 4 s for 50 MB on Hermes. It also has no limit
+ * on the entry count, and no public access to an entry's size or checksum.
  */
 export function readZipDirectory(bytes: Uint8Array): ZipEntry[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -83,6 +86,7 @@ export function readZipDirectory(bytes: Uint8Array): ZipEntry[] {
     const entry = {
       name: utf8toStringLoose(bytes.subarray(nameStart, nameEnd)),
       method: view.getUint16(offset + CENTRAL_HEADER.method, true),
+      checksum: view.getInt32(offset + CENTRAL_HEADER.checksum, true),
       inflatedSize: view.getUint32(offset + CENTRAL_HEADER.inflatedSize, true),
       compressedSize: view.getUint32(offset + CENTRAL_HEADER.compressedSize, true),
       localOffset: view.getUint32(offset + CENTRAL_HEADER.localOffset, true),

@@ -7,6 +7,7 @@ export const CENTRAL_HEADER = {
   length: 46,
   flags: 8,
   method: 10,
+  checksum: 16,
   compressedSize: 20,
   inflatedSize: 24,
   nameLength: 28,

@@ -7,13 +7,12 @@ import type {ListCounters} from './ListCounters';
 import type {Properties} from './properties';
 import type {StyleResolver} from './readStyles';
 
-const MAX_HEADING_LEVEL = 6;
 const BODY_OUTLINE_LEVEL = 9;
 /** Authors give an outline level to whole paragraphs of prose by accident. */
 const MAX_HEADING_CHAR_COUNT = 400;
 const MAX_SHIFTED_CHAR_COUNT = 1000;
 /** A list typed by hand. Without the tab, a dash or a number may open an ordinary paragraph. */
-const TYPED_MARKER = /^(?:•|\S{1,6}\t)/;
+const TYPED_MARKER = /^(?:•|[\uf000-\uf0ff]\s|\S{1,6}\t)/;
 const CONTENTS_PAGE_NUMBER = /\t(?:\d+|[ivxlc]+|- \d+ -) ?$/i;
 
 export interface Definitions {
@@ -73,7 +72,7 @@ export class Paragraph {
       const entryText = style.isContentsEntry ? content.replace(CONTENTS_PAGE_NUMBER, '') : content;
       const text = marker ? `${marker} ${entryText}` : entryText;
       if (isHeading && text.length <= MAX_HEADING_CHAR_COUNT) {
-        return {kind: 'heading', text, headingLevel: Math.min(outlineLevel + 1, MAX_HEADING_LEVEL)};
+        return {kind: 'heading', text, headingLevel: outlineLevel + 1};
       }
       if (marker !== null) {
         return {kind: 'listItem', text};

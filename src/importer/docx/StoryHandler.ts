@@ -28,7 +28,7 @@ export interface StoryOptions {
   addBlock(block: RawBlock): void;
   /** Returns the blocks of a footnote, the first time that it is referenced. */
   takeFootnote?(id: string): readonly RawBlock[];
-  takeEmbeddedPage?(relationshipId: string): readonly RawBlock[];
+  takeEmbeddedPart?(relationshipId: string): readonly RawBlock[];
 }
 
 interface Run extends Properties {
@@ -187,8 +187,14 @@ export class StoryHandler implements XmlHandler {
         break;
       case 'altChunk':
         this.options
-          .takeEmbeddedPage?.(getAttribute(attributes, 'id') ?? '')
+          .takeEmbeddedPart?.(getAttribute(attributes, 'id') ?? '')
           .forEach(block => this.story.table.write(block));
+        break;
+      case 'relIds':
+        // A SmartArt diagram, whose `dm` attribute refers to its data model.
+        this.options
+          .takeEmbeddedPart?.(getAttribute(attributes, 'dm') ?? '')
+          .forEach(block => this.story.deferBlock(block));
         break;
       case 'endnoteReference':
         this.run.hasNoteReference = true;

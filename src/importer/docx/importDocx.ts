@@ -3,7 +3,7 @@ import {Archive} from '../archive/Archive';
 import {readXmlValues, streamXml} from '../archive/xml';
 import type {FormatImporter, RawBlock} from '../formatImporter';
 import {ListCounters} from './ListCounters';
-import {readEmbeddedPages} from './readEmbeddedPages';
+import {readEmbeddedParts} from './readEmbeddedParts';
 import {readFootnotes} from './readFootnotes';
 import {readNumbering} from './readNumbering';
 import {findPartPath, readRelationships} from './readRelationships';
@@ -47,7 +47,7 @@ export const importDocx: FormatImporter = async (bytes, context) => {
     listCounters: new ListCounters(numbering, resolveStyle),
   });
 
-  const pages = await readEmbeddedPages(archive, parts, context);
+  const embeddedParts = await readEmbeddedParts(archive, parts, context);
   const footnotesPath = findPartPath(parts, 'footnotes');
   const endnotesPath = findPartPath(parts, 'endnotes');
   archive.setContentPaths([footnotesPath, mainPath, endnotesPath].flatMap(path => path ?? []));
@@ -58,7 +58,7 @@ export const importDocx: FormatImporter = async (bytes, context) => {
       definitions: createDefinitions(),
       addBlock: block => context.addBlock(block),
       takeFootnote: id => takeBlocks(footnotes, id),
-      takeEmbeddedPage: id => takeBlocks(pages, id),
+      takeEmbeddedPart: id => takeBlocks(embeddedParts, id),
     });
     const isComplete = await streamXml(archive, path, handler);
     handler.flush();

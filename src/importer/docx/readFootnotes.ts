@@ -1,11 +1,9 @@
 import type {Archive} from '../archive/Archive';
 import {getAttribute, streamXml} from '../archive/xml';
 import type {RawBlock} from '../formatImporter';
-import {checkLimit, MAX_HELD_CHAR_COUNT} from '../shared/limits';
+import {checkLimit, MAX_HELD_BLOCK_COUNT, MAX_HELD_CHAR_COUNT} from '../shared/limits';
 import type {Definitions} from './Paragraph';
 import {StoryHandler} from './StoryHandler';
-
-const MAX_FOOTNOTE_BLOCK_COUNT = 100_000;
 
 /** Returns the blocks of each footnote by its id. */
 export async function readFootnotes(
@@ -26,7 +24,7 @@ export async function readFootnotes(
       charCount += block.text.length;
       blockCount += 1;
       checkLimit('footnote character count', charCount, MAX_HELD_CHAR_COUNT);
-      checkLimit('footnote block count', blockCount, MAX_FOOTNOTE_BLOCK_COUNT);
+      checkLimit('footnote block count', blockCount, MAX_HELD_BLOCK_COUNT);
       const blocks = blocksById.get(id) ?? [];
       blocks.push(block);
       blocksById.set(id, blocks);

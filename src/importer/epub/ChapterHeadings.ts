@@ -5,7 +5,8 @@ import type {NavigationEntry} from './readNavigation';
 /** An epigraph or a chapter number may precede a chapter's own heading by this many blocks. */
 const MAX_LEADING_BLOCK_COUNT = 6;
 const MAX_TITLE_CHAR_COUNT = 200;
-const MAX_HEADING_LEVEL = 6;
+/** Only a part and its first chapter share a target for good reason. */
+const MAX_TARGET_ENTRY_COUNT = 6;
 const IGNORED_TITLE_CHARS = /[\s!-/:-@[-`{-~\u00ad«»\u2000-\u206f\u3000-\u303f：，]/g;
 
 /** Reduces a title to what a label and the printed title have in common. */
@@ -52,8 +53,7 @@ export class ChapterHeadings {
     for (const entry of entries.filter(({label}) => label !== '')) {
       const target = `${entry.entryName}#${entry.fragment}`;
       const targetEntries = this.entriesByTarget.get(target) ?? [];
-      // Only a part and its first chapter share a target for good reason.
-      if (targetEntries.length < MAX_HEADING_LEVEL) {
+      if (targetEntries.length < MAX_TARGET_ENTRY_COUNT) {
         this.entriesByTarget.set(target, [...targetEntries, entry]);
       }
     }
@@ -95,6 +95,12 @@ export class ChapterHeadings {
     }
   }
 
+  /** Forgets what is held back from a document that proved to be damaged. */
+  discardDocument(): void {
+    this.pendingEntries = [];
+    this.leadingBlocks = [];
+  }
+
   private flush(): void {
     const blocks = this.leadingBlocks;
     for (const {label, depth} of blocks.length > 0 ? this.pendingEntries : []) {
@@ -102,8 +108,7 @@ export class ChapterHeadings {
       const title = titleBlocks.map(({text}) => text).join(' ');
       // Where a document has headings, an entry between them points to a figure or a passage.
       if (title !== '' || !this.hasHeadingElement) {
-        const headingLevel = Math.min(depth, MAX_HEADING_LEVEL);
-        this.addBlock({kind: 'heading', text: title || label, headingLevel});
+        this.addBlock({kind: 'heading', text: title || label, headingLevel: depth});
       }
     }
     blocks.forEach(block => this.addBlock(block));

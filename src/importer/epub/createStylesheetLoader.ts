@@ -1,6 +1,7 @@
 import type {Archive} from '../archive/Archive';
 import {resolvePath} from '../archive/paths';
 import {MAX_STYLESHEET_CHAR_COUNT, parseStylesheet, type Stylesheet} from '../html/stylesheet';
+import {recoverFromDamage} from './recoverFromDamage';
 
 const LINK_TAG = /<link\s[^<>]*>/gi;
 const STYLESHEET_RELATION = /\srel\s*=\s*["']stylesheet["']/i;
@@ -15,8 +16,8 @@ export function createStylesheetLoader(archive: Archive): StylesheetLoader {
 
   async function loadStylesheet(path: string): Promise<Stylesheet> {
     let css = '';
-    if (archive.hasEntry(path) && archive.getDeclaredSize(path) <= MAX_STYLESHEET_CHAR_COUNT) {
-      css = await archive.readText(path, MAX_STYLESHEET_CHAR_COUNT);
+    if (archive.getDeclaredSize(path) <= MAX_STYLESHEET_CHAR_COUNT) {
+      css = await recoverFromDamage(archive.readText(path, MAX_STYLESHEET_CHAR_COUNT), '');
     }
     const stylesheet = parseStylesheet(css);
     stylesheetsByPath.set(path, stylesheet);

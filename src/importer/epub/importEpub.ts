@@ -1,64 +1,36 @@
-import type {Parser} from 'htmlparser2';
 import {ImportError} from '../../domain/errors';
 import {Archive} from '../archive/Archive';
 import type {FormatImporter} from '../formatImporter';
-import {HtmlHandler} from '../html/HtmlHandler';
-import {createHtmlParser} from '../html/parseHtml';
-import {ChapterHeadings} from './ChapterHeadings';
-import {checkEncryption, checkIsMarkup} from './checkEncryption';
-import {createStylesheetLoader, type StylesheetLoader} from './createStylesheetLoader';
+import {ChapterReader} from './ChapterReader';
+import {checkEncryption} from './checkEncryption';
 import {readNavigation} from './readNavigation';
 import {readPackage} from './readPackage';
-
-async function readContentDocument(
-  archive: Archive,
-  path: string,
-  headings: ChapterHeadings,
-  loadStylesheets: StylesheetLoader,
-): Promise<void> {
-  async function createParser(firstChunk: string): Promise<Parser> {
-    checkIsMarkup(archive, firstChunk);
-    const handler = new HtmlHandler({
-      addBlock: block => headings.write(block),
-      onAnchor: id => headings.reachAnchor(id),
-      isBook: true,
-      stylesheets: await loadStylesheets(path, firstChunk),
-    });
-    return createHtmlParser(handler, true);
-  }
-
-  let parser: Parser | undefined;
-  await archive.streamText(path, async text => {
-    parser ??= await createParser(text);
-    parser.write(text);
-  });
-  parser?.end();
-}
+import {recoverFromDamage} from './recoverFromDamage';
 
 export const importEpub: FormatImporter = async (bytes, context) => {
   const archive = new Archive(bytes, context);
   await checkEncryption(archive);
   const epubPackage = await readPackage(archive);
-  // Books often list a cover or an advertisement that was removed from the archive.
-  const paths = epubPackage.spinePaths.filter(path => archive.hasEntry(path));
-  if (paths.length * 2 < epubPackage.spinePaths.length) {
-    throw new ImportError(
-      'corrupt',
-      `The archive holds ${paths.length} of ${epubPackage.spinePaths.length} spine documents`,
-    );
-  }
-  const navigationEntries = await readNavigation(archive, epubPackage);
-  const headings = new ChapterHeadings(navigationEntries, block => context.addBlock(block));
-  const loadStylesheets = createStylesheetLoader(archive);
+  const {title, spinePaths, unreadableItemCount} = epubPackage;
+  const navigationEntries = await recoverFromDamage(readNavigation(archive, epubPackage), []);
+  const reader = new ChapterReader(archive, navigationEntries, context);
 
-  archive.setContentPaths(paths);
-  for (const [index, path] of paths.entries()) {
+  archive.setContentPaths(spinePaths);
+  let missingChapterCount = unreadableItemCount;
+  for (const [index, path] of spinePaths.entries()) {
     if (context.isFull()) {
       break;
     }
-    headings.startDocument(path);
-    await readContentDocument(archive, path, headings, loadStylesheets);
-    headings.endDocument({isCover: index === 0});
+    if (!(await reader.readChapter(path, {isCover: index === 0}))) {
+      missingChapterCount += 1;
+    }
   }
-  return {title: epubPackage.title};
+  const chapterCount = spinePaths.length + unreadableItemCount;
+  if (missingChapterCount * 2 > chapterCount) {
+    throw new ImportError(
+      'corrupt',
+      `missingChapterCount ${missingChapterCount} is more than half of ${chapterCount}`,
+    );
+  }
+  return {title, missingChapterCount};
 };

@@ -7,12 +7,15 @@ const CONTAINER_PATH = 'META-INF/container.xml';
 const ROOT_FILE_KEYS = ['container', 'rootfiles', 'rootfile', '@full-path'];
 const NCX_MEDIA_TYPE = 'application/x-dtbncx+xml';
 const MARKUP_MEDIA_TYPE = /html|svg|oeb1-document|dtbook|^(?:text|application)\/xml|^$/i;
+const MARKUP_PATH = /\.x?html?$/i;
 const MAX_FALLBACK_COUNT = 8;
 
 export interface EpubPackage {
   title: string | undefined;
   /** The content documents in reading order, each once. */
   spinePaths: string[];
+  /** The spine items that are not in the manifest, or are neither markup nor an image. */
+  unreadableItemCount: number;
   navigationPath: string | undefined;
   ncxPath: string | undefined;
 }
@@ -42,7 +45,7 @@ function createManifestItem(packagePath: string, attributes: XmlAttributes): Man
 function findMarkupPath(manifest: ReadonlyMap<string, ManifestItem>, id: string): string | null {
   let item = manifest.get(id);
   for (let count = 0; item && count < MAX_FALLBACK_COUNT; count += 1) {
-    if (MARKUP_MEDIA_TYPE.test(item.mediaType)) {
+    if (MARKUP_MEDIA_TYPE.test(item.mediaType) || MARKUP_PATH.test(item.path)) {
       return item.path;
     }
     item = manifest.get(item.fallbackId ?? '');
@@ -96,9 +99,13 @@ export async function readPackage(archive: Archive): Promise<EpubPackage> {
   }
   const items = [...manifest.values()];
   const mainTitle = titles.find(({id}) => `#${id}` === mainTitleReference) ?? titles[0];
+  const unreadableIds = [...spineIds].filter(
+    id => !findMarkupPath(manifest, id) && !manifest.get(id)?.mediaType.startsWith('image/'),
+  );
   return {
     title: mainTitle?.text.trim(),
     spinePaths: [...new Set([...spineIds].flatMap(id => findMarkupPath(manifest, id) ?? []))],
+    unreadableItemCount: unreadableIds.length,
     navigationPath: items.find(item => item.isNavigation)?.path,
     ncxPath: items.find(item => item.mediaType === NCX_MEDIA_TYPE)?.path,
   };

@@ -1,12 +1,12 @@
 import type {RawBlock} from '../formatImporter';
 import type {LineMode} from '../shared/joinLines';
 import {TableWriter} from '../shared/TableWriter';
+import {BlockQueue} from './BlockQueue';
 import type {Attributes, ElementRole} from './classifyElement';
 import type {CloseAction, InlineWriter} from './InlineWriter';
-import {createListCounter, type ListCounter} from './listCounter';
+import {ListCounter, type MarkerWriter} from './ListCounter';
 import type {StyleTrait} from './stylesheet';
 
-const MAX_HEADING_LEVEL = 6;
 const DEFAULT_ARIA_LEVEL = 2;
 /** A CR at the end of a chunk may be the first half of a CRLF. */
 const LINE_END = /\n|\r(?=[^\n])/;
@@ -23,9 +23,7 @@ interface BlockScope {
 
 function getHeadingLevel(name: string, attributes: Attributes): number {
   const level = Number(/^h\d$/.test(name) ? name.charAt(1) : attributes['aria-level']);
-  return Number.isInteger(level) && level >= 1
-    ? Math.min(level, MAX_HEADING_LEVEL)
-    : DEFAULT_ARIA_LEVEL;
+  return Number.isInteger(level) && level >= 1 ? level : DEFAULT_ARIA_LEVEL;
 }
 
 function isUnnumbered(traits: readonly StyleTrait[]): boolean {
@@ -34,6 +32,7 @@ function isUnnumbered(traits: readonly StyleTrait[]): boolean {
 
 /** Turns the buffered inline text into blocks at the boundaries of block elements. */
 export class BlockWriter {
+  private readonly queue: BlockQueue;
   private readonly table: TableWriter;
   private scope: BlockScope = {
     headingLevel: null,
@@ -42,14 +41,15 @@ export class BlockWriter {
     isNavigation: false,
     listCounter: null,
   };
-  /** The marker of a list item whose first block is not written yet. */
-  private itemMarker: string | null = null;
+  /** The open list item, until its first block is written. */
+  private pendingItem: {writeMarker?: MarkerWriter} | null = null;
 
   constructor(
     private readonly inline: InlineWriter,
     addBlock: (block: RawBlock) => void,
   ) {
-    this.table = new TableWriter(addBlock);
+    this.queue = new BlockQueue(addBlock);
+    this.table = new TableWriter(block => this.queue.write(block));
   }
 
   get isInHeading(): boolean {
@@ -100,13 +100,16 @@ export class BlockWriter {
       this.scope = {...outerScope, isPreformatted: true, lineMode: 'wrapped'};
     } else if (role === 'list') {
       const isNumbered = name === 'ol' && !outerScope.isNavigation && !isUnnumbered(traits);
-      const listCounter = isNumbered ? createListCounter(attributes, traits) : null;
+      const listCounter = isNumbered ? new ListCounter(attributes, traits) : null;
       this.scope = {...outerScope, listCounter};
+      if (listCounter?.isDeferred) {
+        this.queue.hold();
+      }
     } else if (role === 'navigation') {
       this.scope = {...outerScope, isNavigation: true};
     } else if (role === 'listItem') {
-      const marker = outerScope.listCounter?.(attributes) ?? '';
-      this.itemMarker = isUnnumbered(traits) ? '' : marker;
+      const writeMarker = outerScope.listCounter?.addItem(attributes);
+      this.pendingItem = isUnnumbered(traits) ? {} : {writeMarker};
     } else if (role === 'row') {
       this.table.flush();
     } else if (role === 'cell') {
@@ -120,6 +123,20 @@ export class BlockWriter {
     };
   }
 
+  /** Starts an element whose blocks are dropped if `isDropped` returns true at its end. */
+  openOptionalElement(isDropped: () => boolean): CloseAction {
+    this.flush();
+    this.queue.hold();
+    return () => {
+      this.flush();
+      if (isDropped()) {
+        this.queue.discard();
+      } else {
+        this.queue.release();
+      }
+    };
+  }
+
   /** Writes all buffered text. */
   flush(): void {
     this.endParagraph();
@@ -128,8 +145,11 @@ export class BlockWriter {
 
   private closeElement(role: ElementRole): void {
     this.endParagraph();
-    if (role === 'listItem') {
-      this.itemMarker = null;
+    if (role === 'list' && this.scope.listCounter?.isDeferred) {
+      this.scope.listCounter.end();
+      this.queue.release();
+    } else if (role === 'listItem') {
+      this.pendingItem = null;
     } else if (role === 'row') {
       this.table.flush();
     } else if (role === 'cell') {
@@ -139,7 +159,7 @@ export class BlockWriter {
 
   private endParagraph(): void {
     const {buffer, notes} = this.inline;
-    this.writeTexts(buffer.takeTexts(this.itemMarker === null ? this.scope.lineMode : 'joined'));
+    this.writeTexts(buffer.takeTexts(this.pendingItem ? 'joined' : this.scope.lineMode));
     while (notes.length > 0) {
       this.table.write({kind: 'paragraph', text: notes.shift() ?? ''});
     }
@@ -147,14 +167,14 @@ export class BlockWriter {
 
   private writeTexts(texts: readonly string[]): void {
     const {headingLevel} = this.scope;
-    for (const blockText of texts) {
-      const text = (this.itemMarker ?? '') + blockText;
-      if (headingLevel !== null) {
-        this.table.write({kind: 'heading', text, headingLevel});
-      } else {
-        this.table.write({kind: this.itemMarker === null ? 'paragraph' : 'listItem', text});
-      }
-      this.itemMarker = null;
+    for (const text of texts) {
+      const block: RawBlock =
+        headingLevel === null
+          ? {kind: this.pendingItem ? 'listItem' : 'paragraph', text}
+          : {kind: 'heading', text, headingLevel};
+      this.pendingItem?.writeMarker?.(block);
+      this.pendingItem = null;
+      this.table.write(block);
     }
   }
 }

@@ -4,6 +4,7 @@ import {checkLimit, MAX_HTML_DEPTH} from '../shared/limits';
 import {BlockWriter} from './BlockWriter';
 import {classifyElement, isBlockRole, type Attributes, type ElementRole} from './classifyElement';
 import {InlineWriter, type CloseAction} from './InlineWriter';
+import {isMenu} from './isMenu';
 import {
   getStyleTraits,
   MAX_STYLESHEET_CHAR_COUNT,
@@ -38,6 +39,11 @@ export class HtmlHandler implements Partial<Handler> {
   private readonly openElements: OpenElement[] = [];
   private isSkipping = false;
   private isInMath = false;
+  private linkDepth = 0;
+  private linkedCharCount = 0;
+  private unlinkedCharCount = 0;
+  /** True while the parser closes an element that has no end tag. */
+  private isEndTagImplied = false;
   /** The content of the open `title` or `style` element. */
   private rawText: string | null = null;
 
@@ -50,13 +56,16 @@ export class HtmlHandler implements Partial<Handler> {
     checkLimit('HTML nesting depth', this.openElements.length + 1, MAX_HTML_DEPTH);
     const close = this.isSkipping ? null : this.openElement(name, attributes);
     this.openElements.push({name, childCount: 0, close});
+    this.linkDepth += name === 'a' ? 1 : 0;
     const anchor = attributes.id ?? (name === 'a' ? attributes.name : undefined);
     if (anchor) {
       this.options.onAnchor?.(anchor);
     }
   }
 
-  onclosetag(): void {
+  onclosetag(name: string, isImplied: boolean): void {
+    this.linkDepth -= name === 'a' ? 1 : 0;
+    this.isEndTagImplied = isImplied;
     this.openElements.pop()?.close?.();
   }
 
@@ -64,8 +73,14 @@ export class HtmlHandler implements Partial<Handler> {
     if (this.rawText !== null) {
       this.rawText += this.rawText.length > MAX_STYLESHEET_CHAR_COUNT ? '' : text;
     } else if (!this.isSkipping) {
+      const charCount = text.trim().length;
+      if (this.linkDepth > 0) {
+        this.linkedCharCount += charCount;
+      } else {
+        this.unlinkedCharCount += charCount;
+      }
       // Whitespace between MathML elements is only indentation.
-      this.blocks.appendText(this.isInMath && text.trim() === '' ? '' : text);
+      this.blocks.appendText(this.isInMath && charCount === 0 ? '' : text);
     }
   }
 
@@ -80,6 +95,9 @@ export class HtmlHandler implements Partial<Handler> {
     if (role === 'skipped') {
       this.isSkipping = true;
       return () => (this.isSkipping = false);
+    }
+    if (role === 'navigation' && !this.options.isBook) {
+      return this.openSiteNavigation();
     }
     if (isBlockRole(role)) {
       return this.blocks.openElement(role, name, attributes, traits);
@@ -106,14 +124,21 @@ export class HtmlHandler implements Partial<Handler> {
       return 'block';
     }
     const role = classifyElement(name, attributes, traits);
-    if (role === 'navigation') {
-      return this.options.isBook ? role : 'skipped';
-    }
     if (role === 'control') {
       const isPartOfText = this.blocks.isInHeading || this.inline.buffer.hasLineText;
       return isPartOfText ? 'inline' : 'skipped';
     }
     return role;
+  }
+
+  /** Drops a menu, but keeps an element that has no end tag or that wraps the page's own text. */
+  private openSiteNavigation(): CloseAction {
+    const {linkedCharCount, unlinkedCharCount} = this;
+    return this.blocks.openOptionalElement(
+      () =>
+        !this.isEndTagImplied &&
+        isMenu(this.linkedCharCount - linkedCharCount, this.unlinkedCharCount - unlinkedCharCount),
+    );
   }
 
   private openMathElement(name: string): CloseAction {

@@ -108,7 +108,7 @@ function getSemanticRole(attributes: Attributes, isBlock: boolean): ElementRole 
   if (role || epubType) {
     const types = `${role ?? ''} ${epubType ?? ''}`;
     if (SKIPPED_TYPE.test(types)) return 'skipped';
-    if (NAVIGATION_TYPE.test(types)) return 'navigation';
+    if (isBlock && NAVIGATION_TYPE.test(types)) return 'navigation';
     if (LOCATOR_TYPE.test(types)) return 'locator';
     if (REFERENCE_TYPE.test(types)) return 'noteReference';
     if (!isBlock && NOTE_TYPE.test(types)) return 'inlineNote';

@@ -5,6 +5,8 @@ const INLINE_TAG =
   /^<(?:[!?]|\/?(?:a|abbr|b|big|br|center|cite|code|del|details|dfn|div|em|font|h[1-6]|hr|i|img|ins|kbd|li|mark|ol|p|picture|pre|q|r[pt]|ruby|s|samp|small|source|span|strike|strong|su[bp]|summary|table|t[dhrt]|tbody|thead|u|ul|var|wbr)[\s/>])/i;
 /** `{#anchor}` after a heading. */
 const HEADING_ATTRIBUTES = /\{[#.][^{}]*\}$/;
+/** Pandoc's `[text]{.class}`, and its empty form `[]{#anchor}`. */
+const BRACKETED_SPAN = /\[([^[\]]*)\]\{[#.][^{}]*\}/g;
 /** The first line of a GitHub alert, such as `[!NOTE]`. */
 const ALERT_LABEL = /^\[!([A-Z])([A-Z]+)\]/;
 /** The fence of a `::: note` container, which documentation generators add to Markdown. */
@@ -36,6 +38,9 @@ export const renderer: RendererObject = {
   text(token) {
     if (token.text.includes('**')) {
       token.text = token.text.replace(CJK_STRONG, '$1');
+    }
+    if (token.text.includes(']{')) {
+      token.text = token.text.replace(BRACKETED_SPAN, '$1');
     }
     // The default renderer escapes the text.
     return false;

@@ -2,7 +2,7 @@ import {
   ANSI_CODE_PAGE,
   CHARSET_CODE_PAGES,
   DINGBAT_CODE_PAGE,
-  MAC_CODE_PAGE,
+  DOCUMENT_CODE_PAGES,
   SYMBOL_CODE_PAGE,
 } from './codePages';
 import type {GroupState} from './groupState';
@@ -34,8 +34,8 @@ export class RtfHeader {
   handleControl(name: string, parameter: number, state: GroupState): void {
     if (name === 'ansicpg' && parameter > 0) {
       this.codePage = parameter;
-    } else if (name === 'mac') {
-      this.codePage = MAC_CODE_PAGE;
+    } else if (DOCUMENT_CODE_PAGES[name]) {
+      this.codePage = DOCUMENT_CODE_PAGES[name];
     } else if (name === 'deff') {
       this.defaultFontId = parameter;
     } else if (state.destination === 'fontTable') {

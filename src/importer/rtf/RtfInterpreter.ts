@@ -31,6 +31,7 @@ export class RtfInterpreter implements RtfTokenHandler {
   private flowDepth = 0;
   /** The fallback characters of the last `\u` escape that are still to come. */
   private skipCount = 0;
+  private isAtGroupStart = false;
   private isAfterAsterisk = false;
 
   constructor(addBlock: (block: RawBlock) => void) {
@@ -42,6 +43,7 @@ export class RtfInterpreter implements RtfTokenHandler {
     this.endText();
     this.outerStates.push(this.state);
     this.state = createChildState(this.state);
+    this.isAtGroupStart = true;
   }
 
   closeGroup(): void {
@@ -84,7 +86,9 @@ export class RtfInterpreter implements RtfTokenHandler {
     if (state.destination === 'ignored') {
       return;
     }
-    this.isAfterAsterisk = name === '*';
+    // OpenOffice also writes \* before a character style in the middle of a group of text.
+    this.isAfterAsterisk = name === '*' && this.isAtGroupStart;
+    this.isAtGroupStart = false;
     if (this.decoder.byteCount > 0) {
       this.flushBytes(false);
     }
@@ -108,6 +112,8 @@ export class RtfInterpreter implements RtfTokenHandler {
     switch (name) {
       case 'ansicpg':
       case 'mac':
+      case 'pc':
+      case 'pca':
       case 'deff':
       case 'fcharset':
       case 'cpg':
@@ -273,6 +279,7 @@ export class RtfInterpreter implements RtfTokenHandler {
       this.flushBytes(false);
     }
     this.skipCount = 0;
+    this.isAtGroupStart = false;
     this.isAfterAsterisk = false;
   }
 }

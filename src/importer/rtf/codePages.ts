@@ -1,11 +1,19 @@
 import {normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {decodeSymbolByte} from '../shared/symbolFont';
+import {decodeDosBytes, DOS_CODE_PAGES} from './dosCodePages';
 
 export const ANSI_CODE_PAGE = 1252;
-export const MAC_CODE_PAGE = 10000;
+const MAC_CODE_PAGE = 10000;
 /** Not Windows code pages: the fonts that draw symbols or pictures in place of letters. */
 export const SYMBOL_CODE_PAGE = -1;
 export const DINGBAT_CODE_PAGE = -2;
+
+/** By the control word that names the document's character set. */
+export const DOCUMENT_CODE_PAGES: Readonly<Record<string, number>> = {
+  mac: MAC_CODE_PAGE,
+  pc: 437,
+  pca: 850,
+};
 
 /** By `\fcharset` value. A font with another value uses the document's code page. */
 export const CHARSET_CODE_PAGES: Readonly<Record<number, number>> = {
@@ -30,6 +38,8 @@ export const CHARSET_CODE_PAGES: Readonly<Record<number, number>> = {
   204: 1251,
   222: 874,
   238: 1250,
+  254: 437,
+  255: 850,
 };
 
 /** The code pages whose WHATWG label is not "windows-" and the number. */
@@ -89,6 +99,10 @@ export class CodePageDecoder {
     }
     if (codePage === DINGBAT_CODE_PAGE) {
       return bytes.includes(0x20) ? ' ' : '';
+    }
+    const dosTable = DOS_CODE_PAGES[codePage];
+    if (dosTable) {
+      return decodeDosBytes(bytes, dosTable);
     }
     // The decoder's cost per call dominates for the short runs between escapes.
     return isAscii

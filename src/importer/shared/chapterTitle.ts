@@ -1,12 +1,12 @@
 const MAX_TITLE_CHAR_COUNT = 200;
 const MAX_SHORT_TITLE_CHAR_COUNT = 70;
 
-/** In the app's languages and Portuguese. */
+/** In the app's languages, Portuguese and Russian. */
 const DIVISION =
   'book|part|volume|act|libro|parte|tomo|acto|atto|livre|partie|tome|acte|buch|teil|band|akt|llibre|' +
   'livro|liburua|zatia|chapter|scene|section|article|canto|letter|stave|appendix|cap[ií]tulo|escena|' +
   'art[ií]culo|chapitre|scène|kapitel|szene|abschnitt|artikel|capitolo|scena|articolo|cap[ií]tol|' +
-  'kapitulua|atala';
+  'kapitulua|atala|artikulua|artigo|глава|часть|статья';
 const ROMAN_NUMERAL = '(?=[clxvi])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
 const NUMBER_WORD =
   '(?:the )?(?:(?:twenty|thirty|forty|fifty)-?)?(?:one|two|three|four|five|six|seven|eight|nine|ten|' +
@@ -21,14 +21,16 @@ const NUMBERED_DIVISION = new RegExp(
   'i',
 );
 const CJK_DIVISION =
-  /^第 ?[\d０-９一二三四五六七八九十百千零〇○两兩]{1,8} ?([章回节節卷部篇集幕話])/;
+  /^第 ?[\d０-９一二三四五六七八九十百千零〇○两兩]{1,8} ?([章回节節卷部篇集幕話]|[条條](?=\s|$))/;
 const NAMED_DIVISION =
   /^(?:prologue|epilogue|pr[eé]face|foreword|afterword|introduction|contents|pr[oóò]log[ou]?|ep[ií]log[ou]?|prefa[cz]io(?:ne)?|introducci[oó]n?|introduzione|vorwort|nachwort|einleitung|pròleg|epíleg|hitzaurrea|序[言章]?|前言|楔子|尾[声聲]|[后後][记記])\.?$/i;
 const BARE_NUMERAL = /^(?=[LXVI])(?:XL|L?X{0,3})(?:IX|IV|V?I{0,3})\.?$/;
+const LEADING_NUMERAL = /^[LXVI]{1,8}\.? +[A-ZÀ-Þ][A-ZÀ-Þ' ]/;
 const SECTION_NUMBER = /^\d{1,2}(?:\.\d{1,2})*\.? +(?=\S)/;
 const UPPER_CASE_WORD = /^[A-ZÀ-ÞΑ-ΩА-Я].*[A-ZÀ-ÞΑ-ΩА-Я]{2}|^\d.*[A-Z]{4}/;
 const TRAILING_PUNCTUATION = /[.,;:!?…"”»\]*。，；：！？」-]$/;
-const TOP_DIVISION = /^(?:book|part|volume|a[ckt]t|l+i[bv]|tom|buch|teil|band|zatia|[卷部篇])/;
+const TOP_DIVISION =
+  /^(?:book|part|volume|a[ckt]t|l+i[bv]|tom|buch|teil|band|zatia|часть|[卷部篇])/;
 /** A dot leader or a wide gap before a page number. */
 const PAGE_REFERENCE = /(?:\. ?\. ?\.|\t| {2}) *\d+$/;
 
@@ -77,6 +79,21 @@ export function isUpperCaseTitle(text: string): boolean {
     return true;
   }
   return isShortPhrase(text) && text === text.toUpperCase() && UPPER_CASE_WORD.test(text);
+}
+
+/** True if `text` is the title in capitals, of any line count, below the numeral `previousText`. */
+export function isTitleBelowNumeral(text: string, previousText: string): boolean {
+  return (
+    BARE_NUMERAL.test(previousText) &&
+    text.length <= MAX_TITLE_CHAR_COUNT &&
+    text === text.toUpperCase() &&
+    UPPER_CASE_WORD.test(text)
+  );
+}
+
+/** "XII THE STOCKADE". */
+export function startsWithNumeral(text: string): boolean {
+  return LEADING_NUMERAL.test(text);
 }
 
 export function isCapitalizedPhrase(text: string): boolean {

@@ -2,7 +2,7 @@
 const WIDE_RANGES = '\u2e80-\u9fff\uf900-\ufaff\ufe30-\ufe6f\uff00-\uff60';
 const WIDE_CHAR = new RegExp(`[${WIDE_RANGES}]`);
 const DOUBLE_WIDTH_RUN = new RegExp(`[${WIDE_RANGES}\uac00-\ud7af]+`, 'g');
-const SENTENCE_END = /[.!?:…。！？：][)\]"'’”»«_*」』）]*$/;
+const SENTENCE_END = /[.!?:…。．！？：][)\]"'’”»«_*」』）]*$/;
 const MAX_SENTENCE_END_CHAR_COUNT = 4;
 
 /** Returns the number of columns that `text` fills in a monospace font. */

@@ -10,6 +10,7 @@ export const MAX_INFLATED_BYTE_COUNT = 128 * 1024 * 1024;
 export const MAX_EXCESS_BYTE_COUNT = 1024 * 1024;
 /** Footnotes and embedded pages are held in memory until the text that refers to them is read. */
 export const MAX_HELD_CHAR_COUNT = 8_000_000;
+export const MAX_HELD_BLOCK_COUNT = 100_000;
 export const MAX_XML_DEPTH = 1_000;
 /** Old pages leave a `font` element open in each paragraph, and each one adds to the depth. */
 export const MAX_HTML_DEPTH = 20_000;

@@ -4,7 +4,9 @@ import {
   getDivisionLevel,
   isCapitalizedPhrase,
   isSectionTitle,
+  isTitleBelowNumeral,
   isUpperCaseTitle,
+  startsWithNumeral,
 } from '../shared/chapterTitle';
 import {parseListItem} from '../shared/listMarker';
 import type {Paragraph} from './lineJoining';
@@ -39,6 +41,13 @@ function findHeadingLevel(previous: Entry | null, entry: Entry, next: Entry): nu
     const isListed =
       isBeforeSibling || (isAfterSibling && !(precedingBlankLineCount && isAboveBody));
     return isListed ? null : getDivisionLevel(entry.divisionName);
+  }
+  const previousText = previous?.paragraph.text ?? '';
+  if (startsWithNumeral(text) && [previousText, next.paragraph.text].some(startsWithNumeral)) {
+    return null;
+  }
+  if (isTitleBelowNumeral(text, previousText)) {
+    return DEFAULT_HEADING_LEVEL;
   }
   const followingBlankLineCount = next.paragraph.precedingBlankLineCount;
   const isAfterGap = previous === null || precedingBlankLineCount > 0;

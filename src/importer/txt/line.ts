@@ -2,19 +2,23 @@ import {endsSentence, isWideChar, measureWidth, startsLowerCase} from '../shared
 
 /** Letters of the scripts that have no case, from Hebrew to Hangul. */
 const CASELESS_LETTER = /[\u05d0-\u1cff\u3040-\ud7af]/;
+const QUOTE_PREFIX = /^>[> ]*/;
 
 export interface Line {
-  /** Without outer whitespace. Empty for a blank line. */
+  /** Without outer whitespace and `quotePrefix`. Empty for a blank line. */
   text: string;
+  /** The `>` characters before a quoted line of a mail, or "". */
+  quotePrefix: string;
   indentWidth: number;
   /** In columns, with the indent. */
   width: number;
 }
 
 export function parseLine(source: string): Line {
-  const text = source.trim();
+  const quotePrefix = source.startsWith('>') ? (QUOTE_PREFIX.exec(source)?.[0] ?? '') : '';
+  const text = source.slice(quotePrefix.length).trim();
   const indentWidth = text.length === source.length ? 0 : source.indexOf(text);
-  return {text, indentWidth, width: measureWidth(source.trimEnd())};
+  return {text, quotePrefix, indentWidth, width: measureWidth(source.trimEnd())};
 }
 
 /** True if the break between two lines evidently falls inside a sentence. */

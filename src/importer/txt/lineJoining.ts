@@ -17,6 +17,8 @@ const LONG_PARAGRAPH_CHAR_COUNT = 4 * MAX_BLOCK_CHAR_COUNT;
 const WORD_OR_COMMA = /[\w,\u00c0-\u1fff\uac00-\ud7af-]/;
 /** "Name: value", as in a mail header. */
 const FIELD_NAME = /^[A-Z][\w-]*(?: [\w-]+)?: /;
+/** "name: message", as in a chat. */
+const USER_NAME = /^[a-z][\w.-]*: /;
 const FIRST_ITEM_MARKER = /^(?:[*•]|\(?[1a][.)])/;
 
 export interface Paragraph {
@@ -84,7 +86,7 @@ function isParagraphIndent({firstLine, lastLine}: Paragraph, nextLine: Line): bo
 
 function isFieldOrTitle({firstLine, lastLine, lineCount}: Paragraph, {text}: Line): boolean {
   if (startsLowerCase(text)) {
-    return false;
+    return USER_NAME.test(firstLine.text) && USER_NAME.test(text);
   }
   const mayBeTitle = lineCount === 1 || endsSentence(lastLine.text);
   return (
@@ -100,6 +102,9 @@ export function isContinuation(
   wrapWidth: number | null,
 ): boolean {
   const {text, firstLine, lastLine, lineCount} = paragraph;
+  if (nextLine.quotePrefix !== firstLine.quotePrefix) {
+    return false;
+  }
   const isHangingIndent =
     lineCount === 1 &&
     nextLine.indentWidth > firstLine.indentWidth &&

@@ -9,6 +9,9 @@ const WIDTH_PERCENTILE = 0.9;
 /** In wrapped prose, at least this share of the breaks after long lines is inside a sentence. */
 const MIN_MID_SENTENCE_SHARE = 0.3;
 const MIN_NARROW_FULL_SHARE = 0.9;
+/** Verse has punctuation at many line ends. Wrapped prose has a bare word at this share of them. */
+const MIN_BARE_BREAK_SHARE = 0.7;
+const TRAILING_PUNCTUATION = /[.,;:!?…—"”»)，。；：！？]/;
 /** Fewer line breaks than this do not overrule the estimate for the preceding text. */
 const MIN_DECISIVE_BREAK_COUNT = 20;
 /** A line counts as full from this share of the wrap width, since edited text is ragged. */
@@ -18,6 +21,7 @@ interface LineBreak {
   width: number;
   extendedWidth: number;
   isMidSentence: boolean;
+  isBare: boolean;
 }
 
 function findLineBreaks(lines: readonly Line[]): LineBreak[] {
@@ -29,6 +33,7 @@ function findLineBreaks(lines: readonly Line[]): LineBreak[] {
         width: line.width,
         extendedWidth: measureExtendedWidth(line, nextLine),
         isMidSentence: line.width <= MAX_WRAP_WIDTH && isMidSentence(line, nextLine),
+        isBare: !TRAILING_PUNCTUATION.test(line.text.slice(-1)),
       });
     }
   });
@@ -47,7 +52,11 @@ function estimateFromBreaks(lineBreaks: readonly LineBreak[]): number | null {
     return wrapWidth;
   }
   // A program wraps only where the next word does not fit. A poet also breaks elsewhere.
-  const fullCount = samples.filter(sample => sample.extendedWidth >= wrapWidth).length;
+  const bareCount = lineBreaks.filter(lineBreak => lineBreak.isBare).length;
+  const isMostlyBare = bareCount >= lineBreaks.length * MIN_BARE_BREAK_SHARE;
+  // Prose that was copied from a column in a proportional font has uneven character counts.
+  const fullWidth = wrapWidth * (isMostlyBare ? FULL_LINE_SHARE : 1);
+  const fullCount = samples.filter(sample => sample.extendedWidth >= fullWidth).length;
   const isProse = fullCount >= samples.length * MIN_NARROW_FULL_SHARE;
   return isProse && samples.length * 2 >= lineBreaks.length ? wrapWidth : null;
 }
@@ -70,4 +79,15 @@ export function estimateWrapWidth(
     lineBreak => lineBreak.isMidSentence && lineBreak.extendedWidth >= previousWidth,
   );
   return isWrappedAsBefore ? previousWidth : null;
+}
+
+/** True if `lines` are wrapped prose with a blank line after each line. Null if they are too few. */
+export function detectDoubleSpacing(lines: readonly Line[]): boolean | null {
+  if (lines.some((line, index) => line.text && lines[index + 1]?.text)) {
+    return false;
+  }
+  const lineBreaks = findLineBreaks(lines.filter(line => line.text));
+  return lineBreaks.length < MIN_DECISIVE_BREAK_COUNT
+    ? null
+    : estimateFromBreaks(lineBreaks) !== null;
 }

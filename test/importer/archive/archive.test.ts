@@ -86,6 +86,12 @@ describe('refusals', () => {
     await expect(readEntry(zip)).rejects.toMatchObject({code: 'corrupt'});
   });
 
+  test('a changed byte in a stored entry is corrupt', async () => {
+    const zip = await buildZip({'a.txt': 'hello'}, 'STORE');
+    zip[Buffer.from(zip).indexOf('hello')] = 0x6a;
+    await expect(readEntry(zip)).rejects.toMatchObject({code: 'corrupt'});
+  });
+
   test('an encrypted entry is protected', async () => {
     const zip = await buildZip({'a.txt': 'x'});
     getCentralHeader(zip, 'a.txt').setUint16(CENTRAL_HEADER.flags, 1, true);

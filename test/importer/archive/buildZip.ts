@@ -4,6 +4,7 @@ export type ZipEntries = Record<string, string | Uint8Array>;
 
 /** A fixed date makes the bytes the same on every run. */
 const ENTRY_DATE = new Date(Date.UTC(2020, 0, 1));
+const CHECKSUM_OFFSET = 16;
 const INFLATED_SIZE_OFFSET = 24;
 const CENTRAL_HEADER_LENGTH = 46;
 
@@ -26,5 +27,10 @@ export function getCentralHeader(zip: Uint8Array, name: string): DataView {
 
 export function setDeclaredSize(zip: Uint8Array, name: string, byteCount: number): Uint8Array {
   getCentralHeader(zip, name).setUint32(INFLATED_SIZE_OFFSET, byteCount, true);
+  return zip;
+}
+
+export function setWrongChecksum(zip: Uint8Array, name: string): Uint8Array {
+  getCentralHeader(zip, name).setUint32(CHECKSUM_OFFSET, 1, true);
   return zip;
 }

@@ -269,3 +269,7 @@ describe('tables, text boxes and notes', () => {
     expect(outline).toEqual(['One.', 'End.', 'Note.']);
   });
 });
+
+test('reads a typed bullet of the Symbol font as a list item', async () => {
+  expect(await readDocx({body: buildParagraph('\uf0b7 Rope')})).toEqual(['- Rope']);
+});

@@ -69,6 +69,16 @@ describe('lists', () => {
     ['type sets the numerals', '<ol type=I start=14><li>a</ol>', ['- XIV. a']],
     ['letters continue after z', '<ol type=a start=28><li>a</ol>', ['- ab. a']],
     ['CSS sets the numerals', '<ol style="list-style: lower-alpha"><li>x</ol>', ['- a. x']],
+    [
+      'a reversed list starts at its length',
+      '<ol reversed><li>a<li><li>c</ol>',
+      ['- 3. a', '- 1. c'],
+    ],
+    [
+      'reversed lists nest',
+      '<ol reversed><li>a<ol reversed><li>b</ol><li>c</ol>d',
+      ['- 2. a', '- 1. b', '- 1. c', 'd'],
+    ],
     ['a reversed list counts down', '<ol reversed start=2><li>a<li>b</ol>', ['- 2. a', '- 1. b']],
     [
       'a nested list has its own count',

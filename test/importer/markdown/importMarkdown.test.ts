@@ -167,3 +167,9 @@ describe('limits', () => {
     await expect(readOutline(importMarkdown, bytes)).rejects.toMatchObject({code: 'corrupt'});
   });
 });
+
+it('drops the attributes of a bracketed span', async () => {
+  expect(await readMarkdown('[]{#start}The [ferry]{.smallcaps} left.')).toEqual([
+    'The ferry left.',
+  ]);
+});

@@ -195,3 +195,7 @@ describe('damaged and extreme input', () => {
     expect(charCount).toBeLessThan(MAX_DOCUMENT_CHAR_COUNT * 1.05);
   });
 });
+
+it('keeps the text after an asterisk in the middle of a group', async () => {
+  expect(await readOutline(importRtf, buildRtf('{\\b0\\*\\cs7 Text}'))).toEqual(['Text']);
+});

@@ -39,6 +39,19 @@ describe('paragraphs', () => {
     expect(await readText(text)).toEqual([HARBOR, ISLAND]);
   });
 
+  it('joins double-spaced lines', async () => {
+    const paragraphs = Array<string>(100).fill(HARBOR);
+    const text = paragraphs.map(paragraph => wrapText(paragraph, 72)).join('\n\n');
+    expect(await readText(text.replace(/\n/g, '\n\n'))).toEqual(paragraphs);
+  });
+
+  it('keeps one-line paragraphs between blank lines', async () => {
+    const lines = Array<string>(30).fill(
+      'The ferry left the harbor before dawn, as it always did.',
+    );
+    expect(await readText(lines.join('\n\n'))).toEqual(lines);
+  });
+
   it('keeps one paragraph per line', async () => {
     const lines = [
       HARBOR,
@@ -109,6 +122,8 @@ describe('headings', () => {
     'Drittes Kapitel',
     '4. kapitulua',
     '第十二章 海上的早晨',
+    '第三条',
+    'Глава 2',
     'Epilogue',
     'XIV.',
     'THE GREEN DOOR',
@@ -126,6 +141,7 @@ describe('headings', () => {
     'Part of me stayed',
     'Act civil',
     'STOP THE BOAT!',
+    '第三条路很长',
     '第二章写得很好，我很喜欢。',
   ])('reads "%s" as a paragraph', async text => {
     expect(await readText(`${HARBOR}\n\n${text}\n\n${ISLAND}`)).toEqual([HARBOR, text, ISLAND]);
@@ -157,6 +173,17 @@ describe('headings', () => {
     expect(outline).toEqual([HARBOR, '## 7', '## The Green Door', ISLAND]);
   });
 
+  it('finds a wrapped title in capitals below a numeral', async () => {
+    const title = HARBOR.slice(0, 100).toUpperCase();
+    const text = ['IV', title, ISLAND].map(paragraph => wrapText(paragraph, 72)).join('\n\n');
+    expect(await readText(text)).toEqual(['## IV', `## ${title}`, ISLAND]);
+  });
+
+  it('makes no headings of consecutive titles with numerals', async () => {
+    const paragraphs = ['I THE FERRY', 'II THE ISLAND', HARBOR];
+    expect(await readText(paragraphs.join('\n\n'))).toEqual(paragraphs);
+  });
+
   it('makes no headings of a table of contents', async () => {
     const outline = await readText(`Chapter 1\nChapter 2\n\nChapter 1\n\n${HARBOR}`);
     expect(outline).toEqual(['Chapter 1', 'Chapter 2', '## Chapter 1', HARBOR]);
@@ -164,7 +191,7 @@ describe('headings', () => {
 });
 
 describe('list items', () => {
-  it.each(['-', '*', '+', '•'])('drops the bullet %s', async bullet => {
+  it.each(['-', '*', '+', '•', '\uf0b7'])('drops the bullet %s', async bullet => {
     expect(await readText(`${bullet} rope\n${bullet} lamp`)).toEqual(['- rope', '- lamp']);
   });
 

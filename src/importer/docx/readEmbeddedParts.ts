@@ -1,5 +1,6 @@
 import type {Archive} from '../archive/Archive';
 import {decodePercentEscapes} from '../archive/paths';
+import {streamXml} from '../archive/xml';
 import type {ImportContext, RawBlock} from '../formatImporter';
 import {parseHtml} from '../html/parseHtml';
 import {checkLimit, MAX_HELD_CHAR_COUNT} from '../shared/limits';
@@ -24,11 +25,32 @@ function extractHtmlPart(mhtml: string): string {
     .replace(/(?:=[0-9A-F]{2})+/g, escapes => decodePercentEscapes(escapes.replace(/[=]/g, '%')));
 }
 
-/**
- * Returns the blocks of each HTML page that the document embeds (`altChunk`), by relationship id.
- * Web applications export whole documents this way, and Word converts them on opening.
- */
-export async function readEmbeddedPages(
+/** Web applications export whole documents as an embedded page, which Word converts on opening. */
+async function readPage(archive: Archive, path: string, context: ImportContext): Promise<void> {
+  const text = await archive.readText(path, MAX_PAGE_CHAR_COUNT);
+  await parseHtml(/^\s*MIME-Version:/i.test(text) ? extractHtmlPart(text) : text, context);
+}
+
+/** Reads the paragraphs of a SmartArt diagram's shapes. */
+async function readDiagram(archive: Archive, path: string, context: ImportContext): Promise<void> {
+  let paragraphText = '';
+  await streamXml(archive, path, {
+    onText(text, parentName) {
+      paragraphText += parentName === 't' ? text : '';
+    },
+    onClose(name) {
+      if (name === 'br') {
+        paragraphText += ' ';
+      } else if (name === 'p' && paragraphText.trim() !== '') {
+        context.addBlock({kind: 'listItem', text: paragraphText});
+        paragraphText = '';
+      }
+    },
+  });
+}
+
+/** Returns the blocks of each embedded HTML page (`altChunk`) and diagram, by relationship id. */
+export async function readEmbeddedParts(
   archive: Archive,
   relationships: readonly Relationship[],
   context: ImportContext,
@@ -36,14 +58,15 @@ export async function readEmbeddedPages(
   const blocksById = new Map<string, RawBlock[]>();
   let charCount = 0;
   for (const {id, type, path} of relationships) {
-    if (type === 'aFChunk' && PAGE_PATH.test(path)) {
-      const text = await archive.readText(path, MAX_PAGE_CHAR_COUNT);
+    const isPage = type === 'aFChunk' && PAGE_PATH.test(path);
+    if (isPage || type === 'diagramData') {
       const blocks: RawBlock[] = [];
-      await parseHtml(/^\s*MIME-Version:/i.test(text) ? extractHtmlPart(text) : text, {
+      const readPart = isPage ? readPage : readDiagram;
+      await readPart(archive, path, {
         addBlock(block) {
           blocks.push(block);
           charCount += block.text.length;
-          checkLimit('embedded page character count', charCount, MAX_HELD_CHAR_COUNT);
+          checkLimit('embedded part character count', charCount, MAX_HELD_CHAR_COUNT);
         },
         isFull: () => false,
         checkpoint: () => context.checkpoint(0),
