@@ -52,4 +52,4 @@ async function printHtml(html, {width, height, margin}) {
   }
 }
 
-module.exports = {closeBrowser, printHtml};
+module.exports = {printHtml};

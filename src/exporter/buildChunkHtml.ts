@@ -1,4 +1,5 @@
 import type {Checkpoint} from '../domain/checkpoint';
+import {getListNumber} from '../domain/listNumber';
 import {splitEmphasis} from '../domain/text/emphasis';
 import {buildMarkerHtml} from './blockMarker';
 import type {PrintBlock} from './printBlocks';
@@ -6,7 +7,6 @@ import type {PrintBlock} from './printBlocks';
 /** The renderer's WebView runs scripts and can reach the network. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 const MARKUP_CHARACTER = /[&<>]/;
-const LIST_NUMBER = /^\(?(?:\d{1,4}(?:\.\d{1,3}){0,3}|[a-z]|[ivxlc]{2,6})[.)] (?=.)/i;
 const BULLET = '• ';
 
 export interface ChunkOptions {
@@ -35,7 +35,7 @@ function buildBlockHtml(
   intensity: number,
 ): string {
   if (kind === 'listItem') {
-    const listNumber = LIST_NUMBER.exec(text)?.[0] ?? '';
+    const listNumber = getListNumber(text);
     const label = `<span class="label">${buildTextHtml(listNumber || BULLET, intensity)}</span>`;
     const itemHtml = buildTextHtml(text.slice(listNumber.length), intensity);
     return `<p class="item" dir="auto">${label}${itemHtml}</p>`;
