@@ -81,7 +81,7 @@ const LOCATOR_TYPE = createTokenPattern('(?:doc-)?pagebreak');
 const LOCATOR_CLASS = createTokenPattern('(?:page|line|verse|l)[-_]?(?:num|number|no)|pagebreak');
 const REFERENCE_TYPE = createTokenPattern('(?:doc-)?noteref');
 const REFERENCE_CLASS = createTokenPattern(
-  'fnanchor|noteref|(?:mso|sd)?(?:foot|end)note[-_]?(?:ref|reference|anc|link)',
+  'fnanchor|noteref|(?:mso|sd)?(?:foot|end)note[-_]?(?:ref|reference|anc|sym|link)',
 );
 const NOTE_TYPE = createTokenPattern('(?:doc-)?(?:foot|end|side|margin)note');
 

@@ -17,7 +17,9 @@ export type Stylesheet = ReadonlyMap<string, readonly StyleTrait[]>;
 /** A larger stylesheet belongs to a site's framework and would stall the import. It is ignored. */
 export const MAX_STYLESHEET_CHAR_COUNT = 200_000;
 
-const TRAIT_PATTERNS: readonly (readonly [StyleTrait, RegExp])[] = [
+type TraitPatterns = readonly (readonly [StyleTrait, RegExp])[];
+
+const TRAIT_PATTERNS: TraitPatterns = [
   ['hidden', /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i],
   ['shown', /(?:^|[;\s])(?:display\s*:\s*(?!none)\w|visibility\s*:\s*visible)/i],
   ['block', /(?:^|[;\s])display\s*:\s*block/i],
@@ -31,14 +33,29 @@ const TRAIT_PATTERNS: readonly (readonly [StyleTrait, RegExp])[] = [
   ['lowerRoman', /lower-roman/i],
   ['upperRoman', /upper-roman/i],
 ];
-const RELEVANT_PROPERTY = /display|visibility|float|vertical-align|list-style/i;
+/** LibreOffice and converters write an exponent as small text with an offset from the baseline. */
+const SMALL_FONT = /font-size\s*:\s*(?:0?\.[4-8]\d*em|[4-8]\d(?:\.\d+)?%|smaller)/i;
+const SMALL_FONT_TRAIT_PATTERNS: TraitPatterns = [
+  ...TRAIT_PATTERNS,
+  [
+    'superscript',
+    /(?:^|[;\s])top\s*:\s*-0?\.[2-9]\d*em|vertical-align\s*:\s*(?:(?:text-)?top|0?\.[2-9]\d*em|[2-9]\d%)/i,
+  ],
+  [
+    'subscript',
+    /(?:^|[;\s])top\s*:\s*0?\.[2-9]\d*em|vertical-align\s*:\s*-(?:0?\.[2-9]\d*em|[2-9]\d%)/i,
+  ],
+];
+const RELEVANT_PROPERTY = /display|position|visibility|float|vertical-align|list-style/i;
 const SIMPLE_SELECTOR = /^(?:[\w-]*\.[\w-]+|#?[\w-]+)$/;
 const COMMENT = /\/\*[^]*?(?:\*\/|$)/g;
 
 export function parseDeclarations(declarations: string): StyleTrait[] {
-  return RELEVANT_PROPERTY.test(declarations)
-    ? TRAIT_PATTERNS.filter(([, pattern]) => pattern.test(declarations)).map(([trait]) => trait)
-    : [];
+  if (!RELEVANT_PROPERTY.test(declarations)) {
+    return [];
+  }
+  const patterns = SMALL_FONT.test(declarations) ? SMALL_FONT_TRAIT_PATTERNS : TRAIT_PATTERNS;
+  return patterns.filter(([, pattern]) => pattern.test(declarations)).map(([trait]) => trait);
 }
 
 /** Returns the classes and ids, else the tag name, of the elements that `selector` styles. */

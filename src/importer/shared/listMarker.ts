@@ -2,7 +2,7 @@
  * A dash that opens a line of dialogue (en dash, em dash, or no space after it) is no bullet.
  * Word takes its bullets from symbol fonts, in the private use area.
  */
-const BULLET = /^(?:[-*+]\s+(?![-*+]\s|[-*+]?$|\s)|[•◦▪▫‣⁃●○■□·\uf000-\uf0ff]\s*(?=\S))/;
+const BULLET = /^(?:[-*+]\s+(?![-*+]\s|[-*+]?$|\s)|[•◦▪▫‣⁃●○■□·]\s*(?=\S)|[\uf000-\uf0ff]\s+)/;
 const NUMBER = /^(?:(?:\d{1,3}[.)]|\(\d{1,3}\)|[a-z]\)|\((?:[a-z]|[ivx]{2,4})\))\s|\d{1,3}、)/;
 const LETTER = /^[a-z]\.\s+[A-Z]/;
 

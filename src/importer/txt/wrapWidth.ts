@@ -6,6 +6,7 @@ const MAX_WRAP_WIDTH = 200;
 const MAX_VERSE_WIDTH = 55;
 /** Ignores the few lines that overflow, such as those with a URL. */
 const WIDTH_PERCENTILE = 0.9;
+const MIN_MERGED_LINE_RATIO = 1.6;
 /** In wrapped prose, at least this share of the breaks after long lines is inside a sentence. */
 const MIN_MID_SENTENCE_SHARE = 0.3;
 const MIN_NARROW_FULL_SHARE = 0.9;
@@ -40,10 +41,22 @@ function findLineBreaks(lines: readonly Line[]): LineBreak[] {
   return lineBreaks;
 }
 
+function findPercentileWidth(lineBreaks: readonly LineBreak[], percentile: number): number {
+  const widths = Uint8Array.from(lineBreaks.map(({width}) => width)).sort();
+  return widths[Math.floor(widths.length * percentile)] ?? 0;
+}
+
+/** Leaves out the lines of double width that a PDF viewer makes by joining a hyphenated word. */
+function removeMergedLines(samples: readonly LineBreak[]): readonly LineBreak[] {
+  const medianWidth = findPercentileWidth(samples, 0.5);
+  return medianWidth > MAX_VERSE_WIDTH
+    ? samples.filter(({width}) => width < medianWidth * MIN_MERGED_LINE_RATIO)
+    : samples;
+}
+
 function estimateFromBreaks(lineBreaks: readonly LineBreak[]): number | null {
   const samples = lineBreaks.filter(lineBreak => lineBreak.isMidSentence);
-  const widths = Uint8Array.from(samples.map(sample => sample.width)).sort();
-  const wrapWidth = widths[Math.floor(widths.length * WIDTH_PERCENTILE)] ?? 0;
+  const wrapWidth = findPercentileWidth(removeMergedLines(samples), WIDTH_PERCENTILE);
   const longLineCount = lineBreaks.filter(({width}) => width >= wrapWidth * FULL_LINE_SHARE).length;
   if (wrapWidth < MIN_WRAP_WIDTH || samples.length < longLineCount * MIN_MID_SENTENCE_SHARE) {
     return null;

@@ -55,3 +55,14 @@ test('keeps the lower-case lines of a poem apart', async () => {
   ];
   expect(await readLines(lines)).toEqual(lines);
 });
+
+test('joins a column in which some lines are already merged', async () => {
+  const lines = [
+    'The ferry left the harbor before dawn, and nobody on the deck said',
+    'a word until the lights of the town had gone. Then the cook brought coffee for everyone, and the captain told us about the winter',
+    'in which the whole bay had frozen over. On the island we found a',
+    'house with a green door and a garden that had not been weeded for',
+    'years.',
+  ];
+  expect(await readLines(lines)).toEqual([lines.join(' ')]);
+});
