@@ -20,6 +20,17 @@
       * {
         scrollbar-width: none;
       }
+      ::selection {
+        background: #8d786566;
+      }
+      #root :focus-visible:not(input, textarea),
+      [role='dialog'] :focus-visible:not(input) {
+        outline: 2px solid #c1692f;
+        outline-offset: -2px;
+      }
+      input {
+        text-overflow: ellipsis;
+      }
       .shell {
         flex: 1;
         display: flex;

@@ -5,8 +5,9 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
-import {motionMs, spacing} from '../design-system/tokens';
+import {motionMs, spacing, TOP_BAR_HEIGHT} from '../design-system/tokens';
 import {useStyles} from '../design-system/useTheme';
+import {useIsShortWindow} from './hooks/useIsShortWindow';
 import {IconButton} from './IconButton';
 import {Overlay, type OverlayControls} from './Overlay';
 import {createBottomSheetStyles} from './styles/bottomSheetStyles';
@@ -20,6 +21,8 @@ const SWIPE_CLOSE_VELOCITY = 800;
 interface BottomSheetProps extends OverlayControls {
   title: string;
   headerAction?: ReactNode;
+  /** Stays in view below the title while the children scroll. */
+  pinnedContent?: ReactNode;
   /** `fit` scrolls its children when they overflow. `tall` leaves scrolling to a list inside. */
   size?: 'fit' | 'tall';
   children: ReactNode;
@@ -28,6 +31,7 @@ interface BottomSheetProps extends OverlayControls {
 export function BottomSheet({
   title,
   headerAction,
+  pinnedContent,
   size = 'fit',
   children,
   ...controls
@@ -57,8 +61,9 @@ export function BottomSheet({
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - visibility.get()) * sheetHeight.get()}],
   }));
+  const topGap = useIsShortWindow() ? spacing.sm : TOP_BAR_HEIGHT;
   const frameInsets = {
-    paddingTop: insets.top + spacing.xl,
+    paddingTop: insets.top + topGap,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -91,6 +96,7 @@ export function BottomSheet({
               </View>
             </View>
           </GestureDetector>
+          {pinnedContent}
           {size === 'tall' ? (
             children
           ) : (

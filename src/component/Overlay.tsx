@@ -11,6 +11,7 @@ import Animated, {
 import {motionMs} from '../design-system/tokens';
 import {useTheme} from '../design-system/useTheme';
 import {useCloseOnBlur} from './hooks/useCloseOnBlur';
+import {IsInOverlayContext} from './hooks/useOverlayAutoFocus';
 
 export interface OverlayControls {
   isOpen: boolean;
@@ -78,8 +79,9 @@ export function Overlay({isOpen, onClose, onClosed, label, visibility, children}
           />
         </GestureDetector>
         <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-          <View onAccessibilityEscape={onClose} style={styles.passThrough}>
-            {children}
+          {/* A flattened view would never receive VoiceOver's escape gesture. */}
+          <View collapsable={false} onAccessibilityEscape={onClose} style={styles.passThrough}>
+            <IsInOverlayContext value>{children}</IsInOverlayContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

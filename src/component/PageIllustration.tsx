@@ -35,7 +35,7 @@ const LINES = [
 const PREFIX_RATIO = 0.42;
 
 /** A page of words with emphasized prefixes. */
-export function PageIllustration({size = 200}: {size?: number}) {
+export function PageIllustration({size}: {size: number}) {
   const {colors} = useTheme();
   const page = {x: 28, y: 14, width: 144, height: 168, rx: 14};
   return (

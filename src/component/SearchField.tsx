@@ -55,5 +55,5 @@ const createStyles = ({colors}: Theme) =>
       borderRadius: radius.md,
       backgroundColor: colors.surfaceVariant,
     },
-    input: {flex: 1, minWidth: 0},
+    input: {flex: 1, minWidth: 0, marginRight: spacing.sm},
   });

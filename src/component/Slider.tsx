@@ -66,4 +66,7 @@ export function Slider({
   );
 }
 
-const styles = StyleSheet.create({container: {flex: 1}, slider: {height: MIN_TOUCH_SIZE}});
+const styles = StyleSheet.create({
+  container: {flex: 1, minHeight: MIN_TOUCH_SIZE},
+  slider: {height: MIN_TOUCH_SIZE},
+});

@@ -4,51 +4,73 @@ import type {Theme} from '../design-system/theme';
 import {radius, spacing} from '../design-system/tokens';
 import {useStyles} from '../design-system/useTheme';
 import {useAnnouncement} from './hooks/useAnnouncement';
+import {useIsShortWindow} from './hooks/useIsShortWindow';
+import {useMeasuredHeight} from './hooks/useMeasuredHeight';
 import {Icon, type IconName} from './Icon';
+import {PageIllustration} from './PageIllustration';
 import {layoutStyles} from './styles/layoutStyles';
 import {Text} from './Text';
+
+const ICON_CIRCLE_SIZE = 88;
+/** The padding above and below the content, and the gap below the picture. */
+const VERTICAL_SPACING = 2 * spacing.lg + spacing.xl;
 
 interface StatusViewProps {
   title: string;
   message?: string;
   icon?: IconName;
-  illustration?: ReactNode;
+  /** Shows the page illustration, at this size or smaller. */
+  illustrationSize?: number;
   /** Colors the icon and announces the title to a screen reader. */
   isError?: boolean;
   /** The next steps, stacked at full width. */
   children?: ReactNode;
 }
 
-/** The shared layout of empty, error and finished states. */
+/** The layout of empty, error and finished states. The picture gets only the height left over. */
 export function StatusView({
   title,
   message,
   icon,
-  illustration,
+  illustrationSize,
   isError = false,
   children,
 }: StatusViewProps) {
   const styles = useStyles(createStyles);
+  const isShortWindow = useIsShortWindow();
+  const [viewportHeight = Infinity, onViewportLayout] = useMeasuredHeight();
+  const [bodyHeight = 0, onBodyLayout] = useMeasuredHeight();
+  const freeHeight = viewportHeight - bodyHeight - VERTICAL_SPACING;
+  const hasPicture = freeHeight >= ICON_CIRCLE_SIZE;
   useAnnouncement(isError ? title : null);
+
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {illustration}
-      {icon && (
+    <ScrollView
+      onLayout={onViewportLayout}
+      style={layoutStyles.fill}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled">
+      {hasPicture && illustrationSize !== undefined && (
+        <PageIllustration size={Math.min(illustrationSize, freeHeight)} />
+      )}
+      {hasPicture && icon && (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={40} color={isError ? 'danger' : 'accent'} />
         </View>
       )}
-      <View style={styles.texts}>
-        <Text role="heading" variant="title" style={layoutStyles.centeredText}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color="textSecondary" style={layoutStyles.centeredText}>
-            {message}
+      <View onLayout={onBodyLayout} style={[styles.body, isShortWindow && styles.twoColumnBody]}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="title" style={layoutStyles.centeredText}>
+            {title}
           </Text>
-        )}
+          {message !== undefined && (
+            <Text color="textSecondary" style={layoutStyles.centeredText}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
     </ScrollView>
   );
 }
@@ -60,13 +82,19 @@ const createStyles = ({colors}: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xl,
-      padding: spacing.xxl,
+      paddingHorizontal: spacing.xl,
+      paddingVertical: spacing.lg,
     },
     iconCircle: {
-      padding: spacing.xl,
+      width: ICON_CIRCLE_SIZE,
+      height: ICON_CIRCLE_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
       borderRadius: radius.pill,
       backgroundColor: colors.surfaceVariant,
     },
-    texts: {width: '100%', maxWidth: 400, gap: spacing.sm},
-    actions: {width: '100%', maxWidth: 360, gap: spacing.md},
+    body: {width: '100%', alignItems: 'center', justifyContent: 'center', gap: spacing.xl},
+    twoColumnBody: {flexDirection: 'row', gap: spacing.xxl},
+    texts: {width: '100%', maxWidth: 340, flexShrink: 1, gap: spacing.sm},
+    actions: {width: '100%', maxWidth: 326, flexShrink: 1, gap: spacing.md},
   });

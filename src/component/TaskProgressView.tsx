@@ -5,7 +5,6 @@ import {spacing} from '../design-system/tokens';
 import {getPercentage} from '../domain/position';
 import {useFormatters} from '../i18n/useFormatters';
 import {Button} from './Button';
-import {PageIllustration} from './PageIllustration';
 import {ProgressBar} from './ProgressBar';
 import {StatusView} from './StatusView';
 import {layoutStyles} from './styles/layoutStyles';
@@ -31,7 +30,7 @@ export function TaskProgressView({
   const {t} = useTranslation();
   const {formatPercentage} = useFormatters();
   return (
-    <StatusView illustration={<PageIllustration size={150} />} title={title} message={fileName}>
+    <StatusView illustrationSize={150} title={title} message={fileName}>
       <View style={styles.progressRow}>
         <ActivityIndicator aria-hidden size={18} />
         <ProgressBar progress={progress} label={title} style={layoutStyles.fill} />

@@ -1,21 +1,34 @@
-import type {Ref} from 'react';
+import {type RefObject, useRef} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import type {Theme} from '../design-system/theme';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../design-system/tokens';
 import {useStyles, useTheme} from '../design-system/useTheme';
+import {useOverlayAutoFocus} from './hooks/useOverlayAutoFocus';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
   /** `plain` has no background, for a field inside another container. */
   variant?: 'filled' | 'plain';
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
-export function TextField({label, variant = 'filled', style, ...props}: TextFieldProps) {
+export function TextField({
+  label,
+  variant = 'filled',
+  ref,
+  autoFocus,
+  style,
+  ...props
+}: TextFieldProps) {
   const {colors, isDark} = useTheme();
   const styles = useStyles(createStyles);
+  const ownRef = useRef<TextInput>(null);
+  const field = ref ?? ownRef;
+  const isFocusedOnMount = useOverlayAutoFocus(field, autoFocus);
   return (
     <TextInput
+      ref={field}
+      autoFocus={isFocusedOnMount}
       aria-label={label}
       placeholder={label}
       allowFontScaling={false}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../design-system/tokens';
+import {spacing, TOP_BAR_HEIGHT} from '../design-system/tokens';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -32,7 +32,7 @@ export function TopBar({title, subtitle, leadingAction = 'back', children}: TopB
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="barSubtitle" color="textSecondary" numberOfLines={1}>
             {subtitle}
           </Text>
         )}
@@ -44,7 +44,7 @@ export function TopBar({title, subtitle, leadingAction = 'back', children}: TopB
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 56,
+    minHeight: TOP_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,

@@ -20,8 +20,9 @@ export interface Theme {
 
 export type TextVariant = keyof Theme['typography'];
 
-/** Large titles grow less than body text, as in the platforms' own text scaling. */
-const MAX_TITLE_SCALE = 1.4;
+/** Titles grow less than body text, as in the platforms' own text scaling. */
+const MAX_TITLE_SCALE = 1.6;
+const MAX_LARGE_TITLE_SCALE = 1.4;
 /** Tab and toolbar labels share one row. */
 const MAX_BAR_LABEL_SCALE = 1.2;
 
@@ -43,15 +44,16 @@ function createTypography(scale: number, documentFontFamily: string) {
   const {serif, sans} = fontFamily;
   const titleScale = Math.min(scale, MAX_TITLE_SCALE);
   return {
-    largeTitle: createTextStyle(serif, '700', [32, 42], titleScale),
+    largeTitle: createTextStyle(serif, '700', [32, 42], Math.min(scale, MAX_LARGE_TITLE_SCALE)),
     title: createTextStyle(serif, '700', [22, 30], titleScale),
-    documentTitle: createTextStyle(documentFontFamily, '700', [17, 24], scale),
+    documentTitle: createTextStyle(documentFontFamily, '700', [17, 24], titleScale),
     featuredDocumentTitle: createTextStyle(documentFontFamily, '700', [20, 27], titleScale),
     body: createTextStyle(sans, '400', [16, 23], scale),
     bodyStrong: createTextStyle(sans, '700', [15, 22], scale),
     label: createTextStyle(sans, '400', [14, 20], scale),
     caption: createTextStyle(sans, '400', [13, 18], scale),
     captionStrong: createTextStyle(sans, '700', [12, 17], scale),
+    barSubtitle: createTextStyle(sans, '400', [13, 18], titleScale),
     barLabel: createTextStyle(sans, '400', [12, 16], Math.min(scale, MAX_BAR_LABEL_SCALE)),
   };
 }

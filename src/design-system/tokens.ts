@@ -36,8 +36,8 @@ export const THEME_COLORS: Record<ThemeName, ThemeColors> = {
     outline: '#8D7865',
     divider: '#E8DDD1',
     highlight: '#F6D9A8',
-    pressed: 'rgba(32, 26, 23, 0.1)',
-    scrim: 'rgba(32, 26, 23, 0.36)',
+    pressed: 'rgba(110, 66, 24, 0.14)',
+    scrim: 'rgba(52, 34, 20, 0.42)',
   },
   sepia: {
     background: '#F1E4CB',
@@ -53,7 +53,7 @@ export const THEME_COLORS: Record<ThemeName, ThemeColors> = {
     outline: '#85704F',
     divider: '#DCC9A4',
     highlight: '#E9C47F',
-    pressed: 'rgba(43, 29, 16, 0.1)',
+    pressed: 'rgba(90, 54, 16, 0.14)',
     scrim: 'rgba(43, 29, 16, 0.36)',
   },
   night: {
@@ -93,6 +93,7 @@ export const motionMs = {fast: 120, normal: 200, slow: 320} as const;
 export const fontFamily = {serif: 'Literata', sans: 'Inter', dyslexia: 'OpenDyslexic'} as const;
 
 export const MIN_TOUCH_SIZE = 44;
+export const TOP_BAR_HEIGHT = 56;
 export const SCREEN_MARGIN = 20;
 /** Lists, forms and sheets stay this narrow on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;

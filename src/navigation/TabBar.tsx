@@ -1,7 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../component/hooks/useIsShortWindow';
 import {Icon} from '../component/Icon';
+import {TAB_LIST_PROPS, TAB_ROLE} from '../component/tabRoles';
 import {Text} from '../component/Text';
 import {Touchable} from '../component/Touchable';
 import type {Theme} from '../design-system/theme';
@@ -16,19 +18,20 @@ const TABS = [
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const isShortWindow = useIsShortWindow();
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {TABS.map(({routeName, labelKey, icon}) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'accent' : 'textSecondary';
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={t(labelKey)}
             onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}>
+            style={[styles.tab, isShortWindow && styles.inlineTab]}>
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
             <Text variant="barLabel" color={color}>
               {t(labelKey)}
@@ -50,4 +53,5 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.surface,
     },
     tab: {flex: 1, maxWidth: 240, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
+    inlineTab: {flexDirection: 'row', justifyContent: 'center', gap: spacing.sm},
   });

@@ -6,7 +6,7 @@ import {launchStores} from '../support/seedLibrary';
 
 async function renderSheet() {
   const services = await renderApp();
-  fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Settings'}));
   await pressButton(/^Appearance/);
   return services;
 }

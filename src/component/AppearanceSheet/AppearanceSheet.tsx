@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
-import {useStyles} from '../../design-system/useTheme';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useStyles, useTheme} from '../../design-system/useTheme';
 import {DEFAULT_APPEARANCE} from '../../domain/settings';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useSettings} from '../../store/AppContext';
@@ -13,16 +13,22 @@ import {SettingSlider} from './SettingSlider';
 import {SettingSwitch} from './SettingSwitch';
 import {ThemeSelector} from './ThemeSelector';
 
+const PREVIEW_HEIGHT = 84;
+const MAX_PREVIEW_TO_WINDOW_HEIGHT = 0.2;
+
 /** The height is fixed, so that a slider stays under the finger while the text grows. */
 function AppearancePreview() {
   const {t} = useTranslation();
   const styles = useStyles(createAppearanceStyles);
   const textStyle = useReadingTextStyle();
+  const height = Math.min(
+    PREVIEW_HEIGHT * useTheme().textScale,
+    MAX_PREVIEW_TO_WINDOW_HEIGHT * useWindowDimensions().height,
+  );
   return (
     <ScrollView
-      nestedScrollEnabled
       tabIndex={0}
-      style={styles.preview}
+      style={[styles.preview, {height}]}
       contentContainerStyle={styles.previewContent}>
       <BionicText testID="appearance-preview" text={t('appearance.preview')} style={textStyle} />
     </ScrollView>
@@ -39,6 +45,7 @@ export function AppearanceSheet({isOpen, onClose}: {isOpen: boolean; onClose(): 
       isOpen={isOpen}
       onClose={onClose}
       title={t('appearance.title')}
+      pinnedContent={<AppearancePreview />}
       headerAction={
         <Button
           variant="text"
@@ -48,7 +55,6 @@ export function AppearanceSheet({isOpen, onClose}: {isOpen: boolean; onClose(): 
         />
       }>
       <View style={styles.content}>
-        <AppearancePreview />
         <ThemeSelector />
         <SettingSlider name="bionicIntensity" formatValue={formatPercentage} />
         <SettingSlider

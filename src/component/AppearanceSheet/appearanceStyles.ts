@@ -4,12 +4,14 @@ import {fontFamily, radius, SCREEN_MARGIN, spacing} from '../../design-system/to
 
 export const SWITCH_THUMB_TRAVEL = 20;
 
-export const createAppearanceStyles = ({colors, textScale}: Theme) =>
+export const createAppearanceStyles = ({colors}: Theme) =>
   StyleSheet.create({
     content: {paddingHorizontal: SCREEN_MARGIN},
     preview: {
-      height: 84 * textScale,
       flexGrow: 0,
+      flexShrink: 0,
+      marginHorizontal: SCREEN_MARGIN,
+      marginBottom: spacing.xs,
       borderRadius: radius.md,
       backgroundColor: colors.background,
     },
@@ -19,7 +21,12 @@ export const createAppearanceStyles = ({colors, textScale}: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xs,
     },
-    themeRow: {flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.md},
+    themeRow: {
+      flexDirection: 'row',
+      gap: spacing.sm,
+      marginTop: spacing.sm,
+      marginBottom: spacing.md,
+    },
     themeOption: {
       flex: 1,
       alignItems: 'center',

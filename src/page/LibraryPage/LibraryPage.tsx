@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {ActionSheet} from '../../component/ActionSheet';
 import {AdSlot} from '../../component/AdSlot';
 import {Button} from '../../component/Button';
@@ -20,16 +21,16 @@ export function LibraryPage() {
   );
   const writeText = () => navigation.navigate('Editor');
 
+  function openAddSheet(): void {
+    Keyboard.dismiss();
+    setIsAddSheetOpen(true);
+  }
+
   return (
     <Screen hasBottomInset={false}>
       <TabHeader title={t('tabs.library')}>
         {hasDocuments && (
-          <Button
-            isCompact
-            icon="plus"
-            label={t('library.add')}
-            onPress={() => setIsAddSheetOpen(true)}
-          />
+          <Button isCompact icon="plus" label={t('library.add')} onPress={openAddSheet} />
         )}
       </TabHeader>
       <LibraryContent onImportFile={importFile} onWriteText={writeText} />

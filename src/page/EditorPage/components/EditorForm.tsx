@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, type TextInput, View} from 'react-native';
 import {Button} from '../../../component/Button';
 import {Dialog} from '../../../component/Dialog';
-import {ErrorText} from '../../../component/ErrorText';
+import {useMeasuredHeight} from '../../../component/hooks/useMeasuredHeight';
+import {Notice} from '../../../component/Notice';
 import {Screen} from '../../../component/Screen';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
-import {Text} from '../../../component/Text';
 import {TextField} from '../../../component/TextField';
 import {TopBar} from '../../../component/TopBar';
 import {useStyles} from '../../../design-system/useTheme';
@@ -16,6 +16,10 @@ import {useLibrary, useServices, useShowToast} from '../../../store/AppContext';
 import {insertText, type TextSelection} from '../domain/insertText';
 import {useEditor} from '../hooks/useEditor';
 import {createEditorStyles} from '../styles/editorStyles';
+import {EditorFooter} from './EditorFooter';
+
+/** Above the keyboard in landscape, the footer would leave no room for the text. */
+const MIN_HEIGHT_FOR_FOOTER = 200;
 
 interface EditorFormProps {
   initialDraft: Draft;
@@ -30,6 +34,8 @@ export function EditorForm({initialDraft, isRecovered = false}: EditorFormProps)
   const isStored = useLibrary(state => initialDraft.documentId in state.documents);
   const editor = useEditor(initialDraft, isRecovered);
   const {draft, isSaving} = editor;
+  const showsRecoveryNotice = isRecovered && draft === initialDraft;
+  const [formHeight = Infinity, onFormLayout] = useMeasuredHeight();
   const bodyField = useRef<TextInput>(null);
   const selection = useRef<TextSelection | null>(null);
 
@@ -57,52 +63,39 @@ export function EditorForm({initialDraft, isRecovered = false}: EditorFormProps)
         />
       </TopBar>
       <KeyboardAvoidingView behavior="padding" style={[layoutStyles.fill, layoutStyles.column]}>
-        {isRecovered && (
-          <Text variant="label" color="success">
-            {t('editor.draftRestored')}
-          </Text>
-        )}
-        {editor.errorMessage !== null && <ErrorText message={editor.errorMessage} />}
-        <TextField
-          variant="plain"
-          label={t('editor.titleLabel')}
-          value={draft.title}
-          onChangeText={title => editor.updateDraft({title})}
-          onSubmitEditing={() => bodyField.current?.focus()}
-          submitBehavior="submit"
-          enterKeyHint="next"
-          maxLength={MAX_TITLE_CHAR_COUNT}
-          readOnly={isSaving}
-          style={styles.titleField}
-        />
-        <TextField
-          ref={bodyField}
-          variant="plain"
-          multiline
-          autoFocus={initialDraft.body === ''}
-          label={t('editor.bodyLabel')}
-          placeholder={t('editor.bodyPlaceholder')}
-          value={draft.body}
-          onChangeText={body => editor.updateDraft({body})}
-          onSelectionChange={event => (selection.current = event.nativeEvent.selection)}
-          readOnly={isSaving}
-          style={styles.bodyField}
-        />
-        <View style={styles.footer}>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="content-paste"
-            label={t('editor.paste')}
-            disabled={isSaving}
-            onPress={pasteText}
+        <View onLayout={onFormLayout} style={styles.form}>
+          {editor.errorMessage !== null && <Notice tone="error" message={editor.errorMessage} />}
+          {editor.errorMessage === null && showsRecoveryNotice && (
+            <Notice tone="information" message={t('editor.draftRestored')} />
+          )}
+          <TextField
+            variant="plain"
+            label={t('editor.titleLabel')}
+            value={draft.title}
+            onChangeText={title => editor.updateDraft({title})}
+            onSubmitEditing={() => bodyField.current?.focus()}
+            submitBehavior="submit"
+            enterKeyHint="next"
+            maxLength={MAX_TITLE_CHAR_COUNT}
+            readOnly={isSaving}
+            style={styles.titleField}
           />
-          <Text
-            variant="caption"
-            color={draft.body.length > MAX_DOCUMENT_CHAR_COUNT ? 'danger' : 'textSecondary'}
-            style={styles.charCount}>
-            {t('editor.charCount', {count: draft.body.length})}
-          </Text>
+          <TextField
+            ref={bodyField}
+            variant="plain"
+            multiline
+            autoFocus={initialDraft.body === ''}
+            label={t('editor.bodyLabel')}
+            placeholder={t('editor.bodyPlaceholder')}
+            value={draft.body}
+            onChangeText={body => editor.updateDraft({body})}
+            onSelectionChange={event => (selection.current = event.nativeEvent.selection)}
+            readOnly={isSaving}
+            style={styles.bodyField}
+          />
+          {formHeight >= MIN_HEIGHT_FOR_FOOTER && (
+            <EditorFooter charCount={draft.body.length} canPaste={!isSaving} onPaste={pasteText} />
+          )}
         </View>
       </KeyboardAvoidingView>
       <Dialog

@@ -5,7 +5,9 @@ import {spacing} from '../../../design-system/tokens';
 export const createEditorStyles = ({colors, typography, textScale, documentFontFamily}: Theme) =>
   StyleSheet.create({
     saveButton: {marginRight: spacing.sm},
+    form: {flex: 1, paddingTop: spacing.xs},
     titleField: {
+      marginTop: spacing.xs,
       paddingVertical: spacing.sm,
       borderBottomWidth: 1,
       borderBottomColor: colors.divider,

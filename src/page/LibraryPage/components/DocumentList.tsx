@@ -9,6 +9,7 @@ import {spacing} from '../../../design-system/tokens';
 import type {Document} from '../../../domain/document';
 import {filterByTitle} from '../domain/libraryOrder';
 import {useCurrentMinute} from '../hooks/useCurrentMinute';
+import {useOpenRow} from '../hooks/useOpenRow';
 import {type DocumentAction, DocumentRow} from './DocumentRow';
 
 /** In screen heights. A row has gesture handlers, so few stay mounted. */
@@ -22,47 +23,49 @@ interface DocumentListProps {
 export function DocumentList({documents, onAction}: DocumentListProps) {
   const {t} = useTranslation();
   const nowMs = useCurrentMinute();
+  const setOpenRow = useOpenRow();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterByTitle(documents, query), [documents, query]);
   const featuredId = query.trim() === '' ? documents[0]?.id : undefined;
 
   return (
-    <>
-      <View style={[layoutStyles.column, styles.search]}>
-        <SearchField label={t('library.search')} query={query} onQueryChange={setQuery} />
-      </View>
-      {matches.length === 0 ? (
+    <FlatList
+      data={matches}
+      windowSize={RENDERED_SCREEN_COUNT}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => setOpenRow(null)}
+      style={layoutStyles.fill}
+      contentContainerStyle={styles.listContent}
+      ListHeaderComponent={
+        <View style={[layoutStyles.column, styles.search]}>
+          <SearchField label={t('library.search')} query={query} onQueryChange={setQuery} />
+        </View>
+      }
+      ListEmptyComponent={
         <StatusView
           icon="magnify"
           title={t('library.noResultsTitle')}
           message={t('library.noResultsMessage', {query: query.trim()})}>
           <Button variant="secondary" label={t('library.showAll')} onPress={() => setQuery('')} />
         </StatusView>
-      ) : (
-        <FlatList
-          data={matches}
-          windowSize={RENDERED_SCREEN_COUNT}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          style={layoutStyles.fill}
-          contentContainerStyle={styles.listContent}
-          renderItem={({item}) => (
-            <View style={layoutStyles.column}>
-              <DocumentRow
-                document={item}
-                isFeatured={item.id === featuredId}
-                nowMs={nowMs}
-                onAction={onAction}
-              />
-            </View>
-          )}
-        />
+      }
+      renderItem={({item}) => (
+        <View style={layoutStyles.column}>
+          <DocumentRow
+            document={item}
+            isFeatured={item.id === featuredId}
+            nowMs={nowMs}
+            onAction={onAction}
+            onSwipeStart={setOpenRow}
+          />
+        </View>
       )}
-    </>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   search: {paddingBottom: spacing.lg},
-  listContent: {paddingBottom: spacing.xl},
+  listContent: {flexGrow: 1, paddingBottom: spacing.sm},
 });

@@ -1,12 +1,12 @@
 import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
+import {Pressable, View} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {Icon} from '../../../component/Icon';
+import {IconButton} from '../../../component/IconButton';
 import {useStyles} from '../../../design-system/useTheme';
 import type {Document} from '../../../domain/document';
 import {useDocumentSummary} from '../hooks/useDocumentSummary';
+import type {RowRef} from '../hooks/useOpenRow';
 import {createRowStyles} from '../styles/rowStyles';
 import {Cover} from './Cover';
 import {DocumentDetails} from './DocumentDetails';
@@ -20,19 +20,25 @@ interface DocumentRowProps {
   isFeatured: boolean;
   nowMs: number;
   onAction(action: DocumentAction, document: Document): void;
+  onSwipeStart(row: RowRef): void;
 }
 
-/** Uses gesture-handler's Pressable, because React Native's also fires after a swipe. */
+/**
+ * Uses React Native's Pressable, because gesture-handler's drops `aria-*` props, and on iOS the
+ * accessibility actions too. It can fire at the end of a swipe, so a swiped row ignores it.
+ */
 export const DocumentRow = memo(function DocumentRow({
   document,
   isFeatured,
   nowMs,
   onAction,
+  onSwipeStart,
 }: DocumentRowProps) {
   const {t} = useTranslation();
   const styles = useStyles(createRowStyles);
   const summary = useDocumentSummary(document, nowMs);
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
   const canRename = document.status === 'ready';
 
   function runAction(action: DocumentAction): void {
@@ -40,10 +46,23 @@ export const DocumentRow = memo(function DocumentRow({
     onAction(action, document);
   }
 
+  function handleSwipeStart(): void {
+    isSwiped.current = true;
+    onSwipeStart(swipeable);
+  }
+
+  function handlePress(action: DocumentAction): void {
+    if (!isSwiped.current) {
+      runAction(action);
+    }
+  }
+
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={() => (isSwiped.current = false)}
       containerStyle={isFeatured ? styles.card : styles.row}
       renderRightActions={() => <SwipeActions canRename={canRename} onSelect={runAction} />}>
       <View style={isFeatured ? styles.cardContent : styles.rowContent}>
@@ -55,19 +74,19 @@ export const DocumentRow = memo(function DocumentRow({
             {name: 'delete', label: t('common.delete')},
           ]}
           onAccessibilityAction={event => runAction(event.nativeEvent.actionName as DocumentAction)}
-          onPress={() => runAction('open')}
-          onLongPress={() => runAction('menu')}
+          onPress={() => handlePress('open')}
+          onLongPress={() => handlePress('menu')}
           style={({pressed}) => [styles.openButton, pressed && styles.pressed]}>
           <Cover document={document} width={isFeatured ? 72 : 52} />
           <DocumentDetails summary={summary} isFeatured={isFeatured} />
         </Pressable>
-        <Pressable
-          role="button"
-          aria-label={t('library.moreActions', summary)}
-          onPress={() => runAction('menu')}
-          style={({pressed}) => [styles.menuButton, pressed && styles.pressed]}>
-          <Icon name="dots-vertical" size={22} color="textSecondary" />
-        </Pressable>
+        <IconButton
+          icon="dots-vertical"
+          iconSize={22}
+          color="textSecondary"
+          label={t('library.moreActions', summary)}
+          onPress={() => handlePress('menu')}
+        />
       </View>
     </Swipeable>
   );

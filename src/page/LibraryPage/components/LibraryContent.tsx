@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {Button} from '../../../component/Button';
-import {PageIllustration} from '../../../component/PageIllustration';
 import {Spinner} from '../../../component/Spinner';
 import {StatusView} from '../../../component/StatusView';
 import type {Document} from '../../../domain/document';
@@ -34,6 +34,8 @@ export function LibraryContent({onImportFile, onWriteText}: LibraryContentProps)
 
   const runAction = useCallback(
     (action: DocumentAction, document: Document) => {
+      // The search field's keyboard would cover the menu.
+      Keyboard.dismiss();
       if (action === 'open') {
         navigation.navigate('Reader', {documentId: document.id});
       } else {
@@ -63,7 +65,7 @@ export function LibraryContent({onImportFile, onWriteText}: LibraryContentProps)
         <DocumentList documents={documents} onAction={runAction} />
       ) : (
         <StatusView
-          illustration={<PageIllustration />}
+          illustrationSize={200}
           title={t('library.emptyTitle')}
           message={t('library.emptyMessage')}>
           <Button

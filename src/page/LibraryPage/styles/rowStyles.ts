@@ -27,12 +27,6 @@ export const createRowStyles = ({colors, textScale}: Theme) =>
       gap: spacing.lg,
       paddingVertical: spacing.md,
     },
-    menuButton: {
-      width: MIN_TOUCH_SIZE,
-      height: MIN_TOUCH_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
     pressed: {opacity: 0.6},
     details: {flex: 1, gap: spacing.xs},
     metadata: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../component/Button';
 import {useAnnouncement} from '../../../component/hooks/useAnnouncement';
+import {Notice} from '../../../component/Notice';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
 import {Text} from '../../../component/Text';
 import {hasRedundantSubscription} from '../../../domain/entitlement';
@@ -10,7 +11,6 @@ import {getStatusMessageKey} from '../domain/getStatusMessageKey';
 import type {Purchase} from '../hooks/usePurchase';
 import {Hero} from './Hero';
 import {ManageSubscriptionButton} from './ManageSubscriptionButton';
-import {Notice} from './Notice';
 import {ProductList} from './ProductList';
 
 /** The Paywall after a purchase, and of a user who was ad-free already. */

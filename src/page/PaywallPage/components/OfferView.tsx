@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../component/Button';
 import {useRestorePurchases} from '../../../component/hooks/useRestorePurchases';
+import {Notice} from '../../../component/Notice';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
 import {Text} from '../../../component/Text';
 import {useStyles} from '../../../design-system/useTheme';
@@ -9,7 +10,6 @@ import type {Purchase} from '../hooks/usePurchase';
 import {createPaywallStyles} from '../styles/paywallStyles';
 import {Hero} from './Hero';
 import {ManageSubscriptionButton} from './ManageSubscriptionButton';
-import {Notice} from './Notice';
 import {ProductList} from './ProductList';
 
 /** The Paywall of a user who sees ads. */

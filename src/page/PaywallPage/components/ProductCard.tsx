@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../component/Button';
+import {Notice, type NoticeTone} from '../../../component/Notice';
 import {Text} from '../../../component/Text';
 import {useStyles} from '../../../design-system/useTheme';
 import type {BillingErrorCode} from '../../../domain/billingErrors';
 import type {Product} from '../../../service/billing';
 import type {Purchase} from '../hooks/usePurchase';
 import {createPaywallStyles} from '../styles/paywallStyles';
-import {Notice, type NoticeTone} from './Notice';
 
 const ERROR_TONES: Record<BillingErrorCode, NoticeTone> = {
   storeUnavailable: 'error',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../component/Button';
 import {useLoad} from '../../../component/hooks/useLoad';
+import {Notice} from '../../../component/Notice';
 import {Spinner} from '../../../component/Spinner';
 import {useStyles} from '../../../design-system/useTheme';
 import {BillingError} from '../../../domain/billingErrors';
@@ -10,7 +11,6 @@ import type {ProductType} from '../../../domain/entitlement';
 import {useObservable, useServices} from '../../../store/AppContext';
 import type {Purchase} from '../hooks/usePurchase';
 import {createPaywallStyles} from '../styles/paywallStyles';
-import {Notice} from './Notice';
 import {ProductCard} from './ProductCard';
 
 interface ProductListProps {

@@ -1,12 +1,13 @@
-import {type ReactNode, useState} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useMeasuredHeight} from '../../../component/hooks/useMeasuredHeight';
 
 /** Unmounts its children while hidden but keeps their height, so that the word never moves. */
 export function Receding({isHidden, children}: {isHidden: boolean; children: ReactNode}) {
-  const [height, setHeight] = useState<number>();
+  const [height, onLayout] = useMeasuredHeight();
   return isHidden ? (
     <View key="placeholder" style={{height}} />
   ) : (
-    <View onLayout={event => setHeight(event.nativeEvent.layout.height)}>{children}</View>
+    <View onLayout={onLayout}>{children}</View>
   );
 }

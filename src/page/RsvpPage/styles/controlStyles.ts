@@ -7,7 +7,7 @@ const PLAY_BUTTON_SIZE = 68;
 export const createControlStyles = ({colors}: Theme) =>
   StyleSheet.create({
     aboveWord: {flexGrow: 3, flexShrink: 1, flexBasis: 120},
-    belowWord: {flexGrow: 2, minHeight: spacing.sm},
+    belowWord: {flexGrow: 2, minHeight: spacing.lg},
     controls: {gap: spacing.xs, paddingBottom: spacing.lg},
     captions: {
       flexDirection: 'row',
