@@ -12,6 +12,7 @@ import {
   openBook,
   scrollText,
   waitForText,
+  waitForWrites,
 } from './support/readerActions';
 
 const LINE_HEIGHT = 27;
@@ -19,9 +20,8 @@ const TALL_BLOCK_BOOK = createBook({chapterCount: 3, paragraphCount: 3, wordCoun
 
 async function relaunchAndOpen(page) {
   await getButton(page, 'Back').click();
-  // The Library's row is there once the Reader has closed and queued its last write.
   await getDocumentRow(page, 'Book').waitFor();
-  await page.waitForTimeout(500);
+  await waitForWrites(page);
   await page.reload();
   await getDocumentRow(page, 'Book').click();
   await waitForText(page);
@@ -86,6 +86,15 @@ test('scrolling to the end gives 100 %', async ({page}) => {
   await scrollText(page, 3_000);
   await expect(page.getByText('The end')).toBeInViewport();
   await expect(getStatus(page)).toHaveText('100% · Finished');
+});
+
+test('a jump into the last screen does not finish the document', async ({page}) => {
+  await openBook(page, createBook({chapterCount: 4, paragraphCount: 1}));
+  await getButton(page, 'Contents').click();
+  await getButton(page, 'Chapter 4, 75%').click();
+  await expect(page.getByText('The end')).toBeInViewport();
+  await relaunchAndOpen(page);
+  await expect(getStatus(page)).toContainText('75%');
 });
 
 test('the text never jumps while scrolling across chunks', async ({page}) => {

@@ -113,3 +113,17 @@ export function getBoldRuns(text) {
       .map(span => span.textContent),
   );
 }
+
+/** A read of the preview's records completes only after the writes that began before it. */
+export function waitForWrites(page) {
+  return page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const request = indexedDB.open('fovea-records');
+        request.onsuccess = () => {
+          const records = request.result.transaction('records').objectStore('records');
+          records.count().onsuccess = () => resolve();
+        };
+      }),
+  );
+}

@@ -27,7 +27,7 @@ async function selectFirstExcerpt() {
 
 async function openBookmarks() {
   await pressButton('Contents');
-  fireEvent.press(screen.getByRole('tab', {name: 'Bookmarks'}));
+  await pressButton('Bookmarks');
 }
 
 test('Next chapter shows the next heading', async () => {

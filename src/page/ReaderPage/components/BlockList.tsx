@@ -2,10 +2,10 @@ import {LegendList} from '@legendapp/list/react-native';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
+import {getBlockKey} from '../domain/scrollAnchor';
 import {useReader, useReaderSession} from '../hooks/ReaderContext';
 import {useListAlignment} from '../hooks/useListAlignment';
 import type {ReadingLayout} from '../hooks/useReadingLayout';
-import {getBlockKey} from '../hooks/useScrollTracking';
 import {type BlockHandlers, BlockRow} from './BlockRow';
 import {BlockText} from './BlockText';
 import {ClosingMark} from './ClosingMark';
@@ -42,7 +42,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
           initialScrollIndex={initialScroll}
           alwaysRender={{keys: alignment.pinnedKeys}}
           maintainVisibleContentPosition
-          // The indicator would show the place within the loaded chunks, not within the document.
+          // The indicator would show the offset within the loaded chunks, not within the document.
           showsVerticalScrollIndicator={false}
           ListHeaderComponent={<View style={{height: layout.readingLineTop}} />}
           estimatedHeaderSize={layout.readingLineTop}
@@ -64,7 +64,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
         <View
           key={probe.key}
           aria-hidden
-          testID="line-probe"
+
           onLayout={alignment.alignToProbe}
           style={styles.probe}>
           <BlockText

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BottomSheet} from '../../../component/BottomSheet';
 import {Spinner} from '../../../component/Spinner';
+import {TAB_LIST_PROPS, TAB_ROLE} from '../../../component/tabRoles';
 import {Text} from '../../../component/Text';
 import {Touchable} from '../../../component/Touchable';
 import {useStyles} from '../../../design-system/useTheme';
@@ -56,18 +57,16 @@ export function ContentsSheet({isOpen, onClose, outlineState}: ContentsSheetProp
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} size="tall" title={t('reader.contents')}>
       <View style={styles.section}>
-        <View role="tablist" style={styles.tabs}>
+        <View {...TAB_LIST_PROPS} style={styles.tabs}>
           {TAB_KEYS.map(key => (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(key)}
               aria-selected={key === selectedKey}
               onPress={() => setSelectedKey(key)}
               style={[styles.tab, key === selectedKey && styles.selectedTab]}>
-              <Text variant={key === selectedKey ? 'bodyStrong' : 'label'} numberOfLines={1}>
-                {t(key)}
-              </Text>
+              <Text variant={key === selectedKey ? 'bodyStrong' : 'label'}>{t(key)}</Text>
             </Touchable>
           ))}
         </View>

@@ -5,6 +5,8 @@ import type {ReadingLayout} from '../hooks/useReadingLayout';
 
 const BAND_LINE_COUNT = 3;
 const MASK_OPACITY = 0.78;
+/** The width of the soft edge, which lies outside the band. */
+const FADE_SIZE = 8;
 
 /** Dims the text above and below a fixed band. */
 export function LineFocusMask({layout}: {layout: ReadingLayout}) {
@@ -12,7 +14,7 @@ export function LineFocusMask({layout}: {layout: ReadingLayout}) {
   const bandHeight = layout.rows.paragraph.lineHeight * BAND_LINE_COUNT;
   return (
     <View style={styles.container}>
-      <View style={[styles.mask, {height: layout.readingLineTop}]} />
+      <View style={[styles.mask, {height: layout.readingLineTop - FADE_SIZE}]} />
       <View testID="line-focus-band" style={[styles.band, {height: bandHeight}]} />
       <View style={[styles.mask, styles.lowerMask]} />
     </View>
@@ -22,7 +24,11 @@ export function LineFocusMask({layout}: {layout: ReadingLayout}) {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     container: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-    mask: {opacity: MASK_OPACITY, backgroundColor: colors.background},
+    mask: {
+      opacity: MASK_OPACITY,
+      backgroundColor: colors.background,
+      boxShadow: `0 0 ${FADE_SIZE}px ${FADE_SIZE / 2}px ${colors.background}`,
+    },
     lowerMask: {flex: 1},
-    band: {borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider},
+    band: {marginVertical: FADE_SIZE},
   });

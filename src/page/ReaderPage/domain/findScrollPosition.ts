@@ -6,13 +6,10 @@ import {getBlockStart, getPositionAtWord, type ReaderPosition} from './readerPos
 /** The document counts as read this close to the end, where the closing mark is in view. */
 const END_DISTANCE = 48;
 
-export type ListState = Pick<
-  ReturnType<LegendListRef['getState']>,
-  'data' | 'scroll' | 'start' | 'distanceFromEnd' | 'positionAtIndex' | 'sizeAtIndex'
->;
+export type ListState = ReturnType<LegendListRef['getState']>;
 
-/** The list's header is as tall as the reading line is low, so that line is at `scroll`. */
-export function findRowIndex({data, scroll, start, positionAtIndex}: ListState): number {
+/** The header's height is `readingLineTop`, so in row coordinates the reading line is at `scroll`. */
+function findRowIndex({data, scroll, start, positionAtIndex}: ListState): number {
   let index = Math.max(0, Math.min(start, data.length - 1));
   while (index > 0 && positionAtIndex(index) > scroll) {
     index -= 1;

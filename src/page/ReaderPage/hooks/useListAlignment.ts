@@ -3,9 +3,10 @@ import {useLayoutEffect, useMemo, useRef, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import type {DocumentBlock} from '../../../domain/document';
 import {getLastLineIndex} from '../domain/lineGeometry';
+import {getBlockKey} from '../domain/scrollAnchor';
 import {useReaderSession} from './ReaderContext';
 import type {ReadingLayout} from './useReadingLayout';
-import {getBlockKey, useScrollTracking} from './useScrollTracking';
+import {useScrollTracking} from './useScrollTracking';
 
 /** Lines kept above a highlighted word. Line focus centers it in the band of three. */
 const CONTEXT_LINE_COUNT = {standard: 3, lineFocus: 1};
@@ -62,10 +63,10 @@ export function useListAlignment(layout: ReadingLayout) {
   const [measuredRequest, setMeasuredRequest] = useState(opening?.request);
   const [alignedRequest, setAlignedRequest] = useState<typeof request>();
 
-  function finishAlignment(finishedRequest: typeof request | undefined): void {
+  function finishAlignment(finishedRequest: typeof request, viewOffset: number): void {
     if (finishedRequest === latestRequest.current) {
       setAlignedRequest(finishedRequest);
-      resumeTracking();
+      resumeTracking(getBlockKey(block), layout.readingLineTop - viewOffset);
     }
   }
 
@@ -80,7 +81,7 @@ export function useListAlignment(layout: ReadingLayout) {
     setOpening(current => current ?? {request, scrollTarget});
     void listRef.current
       ?.scrollToKey({key: getBlockKey(block), viewOffset: scrollTarget.viewOffset, animated: false})
-      .then(() => finishAlignment(request));
+      .then(() => finishAlignment(request, scrollTarget.viewOffset));
   }
 
   function detectResize({nativeEvent}: LayoutChangeEvent): void {
@@ -101,6 +102,7 @@ export function useListAlignment(layout: ReadingLayout) {
     alignToProbe,
     detectResize,
     trackScroll,
-    finishOpening: () => finishAlignment(opening?.request),
+    finishOpening: () =>
+      opening && finishAlignment(opening.request, opening.scrollTarget.viewOffset),
   };
 }

@@ -1,21 +1,13 @@
 import type {LegendListRef} from '@legendapp/list/react-native';
-import {type RefObject, useMemo, useRef} from 'react';
+import {type RefObject, useCallback, useRef} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
-import type {DocumentBlock} from '../../../domain/document';
-import {findRowIndex, findScrollPosition} from '../domain/findScrollPosition';
+import {findScrollPosition} from '../domain/findScrollPosition';
+import {isAtAnchor, type ScrollAnchor} from '../domain/scrollAnchor';
 import {useReaderSession} from './ReaderContext';
 import type {ReadingLayout} from './useReadingLayout';
 
-/** Layout corrections move the text by less than this many points. */
-const MIN_SCROLL_DISTANCE = 4;
-
 type Tracking =
-  | {status: 'paused'}
-  /** The reading line is `offset` points into the row `key`, where the app put it. */
-  | {status: 'resting'; key: string; offset: number}
-  | {status: 'following'};
-
-export const getBlockKey = (block: DocumentBlock) => String(block.index);
+  {status: 'paused'} | {status: 'anchored'; anchor: ScrollAnchor} | {status: 'following'};
 
 /**
  * Updates the position when the user scrolls. The list also emits scroll events as it measures
@@ -26,22 +18,18 @@ export function useScrollTracking(listRef: RefObject<LegendListRef | null>, layo
   const {reader, content} = useReaderSession();
   const tracking = useRef<Tracking>({status: 'paused'});
 
-  const controls = useMemo(
-    () => ({
-      pauseTracking(): void {
-        tracking.current = {status: 'paused'};
-      },
-      resumeTracking(): void {
-        const list = listRef.current?.getState();
-        if (list) {
-          const index = findRowIndex(list);
-          const offset = list.scroll - list.positionAtIndex(index);
-          tracking.current = {status: 'resting', key: getBlockKey(list.data[index]), offset};
-        }
-      },
-    }),
-    [listRef],
-  );
+  const pauseTracking = useCallback(() => {
+    tracking.current = {status: 'paused'};
+  }, []);
+
+  /** Call it once the list has scrolled to `targetOffset` points into the row `key`. */
+  function resumeTracking(key: string, targetOffset: number): void {
+    const list = listRef.current?.getState();
+    if (list) {
+      const reachedOffset = list.scroll - (list.positionByKey(key) ?? 0);
+      tracking.current = {status: 'anchored', anchor: {key, targetOffset, reachedOffset}};
+    }
+  }
 
   function trackScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>): void {
     const list = listRef.current?.getState();
@@ -51,15 +39,12 @@ export function useScrollTracking(listRef: RefObject<LegendListRef | null>, layo
     }
     // A rotation can clamp the offset before the list learns its new size.
     const isResizing = Math.abs(nativeEvent.layoutMeasurement.height - list.scrollLength) > 1;
-    const isResting =
-      current.status === 'resting' &&
-      Math.abs((list.positionByKey(current.key) ?? Infinity) + current.offset - list.scroll) <
-        MIN_SCROLL_DISTANCE;
-    if (!isResizing && !isResting) {
+    const isAnchored = current.status === 'anchored' && isAtAnchor(list, current.anchor);
+    if (!isResizing && !isAnchored) {
       tracking.current = {status: 'following'};
       reader.getState().trackPosition(findScrollPosition(list, content.blockCount, layout.rows));
     }
   }
 
-  return {...controls, trackScroll};
+  return {pauseTracking, resumeTracking, trackScroll};
 }

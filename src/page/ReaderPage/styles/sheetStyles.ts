@@ -5,7 +5,12 @@ import {radius, SCREEN_MARGIN, spacing} from '../../../design-system/tokens';
 export const createSheetStyles = ({colors, documentFontFamily}: Theme) =>
   StyleSheet.create({
     section: {gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm},
-    tabs: {flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.surfaceVariant},
+    tabs: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: radius.md,
+      backgroundColor: colors.surfaceVariant,
+    },
     tab: {
       flexGrow: 1,
       flexShrink: 1,

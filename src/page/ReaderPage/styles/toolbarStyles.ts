@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import type {Theme} from '../../../design-system/theme';
 import {MAX_CONTENT_WIDTH, radius, spacing} from '../../../design-system/tokens';
 
-export const createToolbarStyles = ({colors}: Theme) =>
+export const createToolbarStyles = ({colors, isDark}: Theme) =>
   StyleSheet.create({
     overlay: {position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none'},
     bar: {
@@ -45,7 +45,7 @@ export const createToolbarStyles = ({colors}: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       borderWidth: 1,
-      borderColor: colors.divider,
+      borderColor: isDark ? colors.outline : colors.divider,
       borderRadius: radius.xl,
       backgroundColor: colors.surface,
       boxShadow: `0 2px 10px ${colors.pressed}`,

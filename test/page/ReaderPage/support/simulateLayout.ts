@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, Text, View} from 'react-native';
 import {flushUpdates} from '../../../support/renderApp';
 
 /**
@@ -24,10 +24,37 @@ jest.mock('@legendapp/list/react-native', () => {
 let scroll = {offset: 0, anchorTop: null, emittedOffset: 0, scrollView: null};
 
 const getStyle = node => StyleSheet.flatten(node.props.style) ?? {};
-const findHosts = (root, predicate) =>
-  root.findAll(node => typeof node.type === 'string' && predicate(node));
-const getText = node => (typeof node === 'string' ? node : node.children.map(getText).join(''));
-const findRowText = root => findHosts(root, node => node.props.textBreakStrategy)[0];
+const isRowText = node => node.props?.textBreakStrategy !== undefined;
+
+/** Unlike `findAll`, it skips the spans of a row's text, which are most of the tree. */
+function findNodes(root, predicate) {
+  if (typeof root === 'string') {
+    return [];
+  }
+  if (predicate(root)) {
+    return [root];
+  }
+  return isRowText(root) ? [] : root.children.flatMap(child => findNodes(child, predicate));
+}
+
+const findRowText = root => findNodes(root, isRowText)[0];
+
+const findList = () =>
+  findNodes(screen.UNSAFE_root, node => node.props.testID === 'reader-list')[0];
+
+const nodesByInstance = new WeakMap();
+
+function findViewNode(instance) {
+  if (!nodesByInstance.has(instance)) {
+    findNodes(screen.UNSAFE_root, node => {
+      if (node.type === View) {
+        nodesByInstance.set(node.instance, node);
+      }
+      return false;
+    });
+  }
+  return nodesByInstance.get(instance);
+}
 
 function findAncestorStyle(node, property) {
   return getStyle(node)[property] ?? findAncestorStyle(node.parent, property);
@@ -35,7 +62,7 @@ function findAncestorStyle(node, property) {
 
 function measureRow(textNode) {
   const {fontSize, lineHeight} = getStyle(textNode);
-  const text = getText(textNode);
+  const {text} = textNode.props;
   const lineLength = Math.floor(LINE_WIDTH_EM / fontSize);
   const paddingTop = findAncestorStyle(textNode, 'paddingTop');
   const height = paddingTop + Math.ceil(text.length / lineLength) * lineHeight;
@@ -47,23 +74,23 @@ function measureView(node) {
   if (textNode) {
     return measureRow(textNode).height;
   }
-  const isFooter = getText(node) !== '';
-  return isFooter ? FOOTER_HEIGHT : (getStyle(findHosts(node, () => true).at(-1)).height ?? 0);
+  const [header] = findNodes(node, child => getStyle(child).height !== undefined);
+  const isFooter = node.findAllByType(Text).length > 0;
+  return isFooter ? FOOTER_HEIGHT : header ? getStyle(header).height : 0;
 }
 
 function findScrollView() {
-  const list = screen.queryByTestId('reader-list');
-  return list?.findAllByType(ScrollView)[0];
+  const list = findList();
+  return list && findNodes(list, node => node.type === ScrollView)[0];
 }
 
 /** Returns the scroll state after the native `maintainVisibleContentPosition` has had its effect. */
-function syncScroll() {
-  const scrollView = findScrollView();
+function syncScroll(scrollView = findScrollView()) {
   if (scrollView.instance !== scroll.scrollView) {
     const offset = scrollView.props.contentOffset?.y ?? 0;
     scroll = {offset, anchorTop: null, emittedOffset: 0, scrollView: scrollView.instance};
   }
-  const anchor = findHosts(scrollView, node => getStyle(node).width === 0)[0];
+  const anchor = findNodes(scrollView, node => getStyle(node).width === 0)[0];
   const anchorTop = getStyle(anchor).top;
   scroll.offset += anchorTop - (scroll.anchorTop ?? anchorTop);
   scroll.anchorTop = anchorTop;
@@ -74,8 +101,7 @@ View.prototype.measure.mockImplementation(function measure(callback) {
   if (this instanceof ScrollView) {
     callback(0, 0, VIEWPORT.width, VIEWPORT.height);
   } else {
-    const [node] = screen.UNSAFE_root.findAll(({instance}) => instance === this, {deep: false});
-    callback(0, 0, VIEWPORT.width, measureView(node));
+    callback(0, 0, VIEWPORT.width, measureView(findViewNode(this)));
   }
 });
 ScrollView.prototype.getScrollableNode.mockReturnValue(1);
@@ -85,18 +111,19 @@ ScrollView.prototype.scrollTo.mockImplementation(function scrollTo({y}) {
   }
 });
 
-const getRowContainers = () =>
-  findHosts(findScrollView(), node => node.props.onLayout && findRowText(node)).filter(
-    node => getStyle(node).position === 'absolute',
+const getRowContainers = root =>
+  findNodes(root, node => node.type === View && getStyle(node).position === 'absolute').filter(
+    findRowText,
   );
 
 function emitNativeEvents() {
+  const list = findList();
   const scrollView = findScrollView();
-  const probe = screen.queryByTestId('line-probe', {includeHiddenElements: true});
-  for (const node of [...(scrollView ? getRowContainers() : []), ...(probe ? [probe] : [])]) {
+  // The probe is also an absolutely positioned view around a row.
+  for (const node of list ? getRowContainers(list) : []) {
     node.props.onLayout({nativeEvent: {layout: {...VIEWPORT, height: measureView(node)}}});
   }
-  if (scrollView && syncScroll().offset !== scroll.emittedOffset) {
+  if (scrollView && syncScroll(scrollView).offset !== scroll.emittedOffset) {
     scroll.emittedOffset = scroll.offset;
     const contentOffset = {x: 0, y: scroll.offset};
     scrollView.props.onScroll({nativeEvent: {contentOffset, layoutMeasurement: VIEWPORT}});
@@ -118,7 +145,7 @@ export async function scrollBy(distance) {
 /** Returns the line of text at `lineOffset` lines below the top of the list, without Line focus. */
 export function getVisibleLine(lineOffset = 0) {
   const {offset} = syncScroll();
-  const lines = getRowContainers().flatMap(container => {
+  const lines = getRowContainers(findScrollView()).flatMap(container => {
     const {text, lineLength, lineHeight, paddingTop} = measureRow(findRowText(container));
     return Array.from({length: Math.ceil(text.length / lineLength)}, (_, index) => ({
       text: text.slice(index * lineLength, (index + 1) * lineLength),
