@@ -27,7 +27,7 @@ function sliceRuns(runs: string[], start: number, end: number): string[] {
 }
 
 /** Nested spans form one native text element, so a screen reader speaks whole words. */
-export const BionicText = memo(function BionicText({
+export const BionicText = memo(function MemoizedBionicText({
   text,
   highlight,
   style,

@@ -2,6 +2,7 @@ import {LegendList} from '@legendapp/list/react-native';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
+import {estimateRowHeight} from '../domain/lineGeometry';
 import {getBlockKey} from '../domain/scrollAnchor';
 import {useReader, useReaderSession} from '../hooks/ReaderContext';
 import {useListAlignment} from '../hooks/useListAlignment';
@@ -10,8 +11,7 @@ import {type BlockHandlers, BlockRow} from './BlockRow';
 import {BlockText} from './BlockText';
 import {ClosingMark} from './ClosingMark';
 
-const DRAW_DISTANCE = 500;
-const ESTIMATED_LINE_COUNT = 6;
+const DRAW_DISTANCE = 300;
 
 interface BlockListProps {
   layout: ReadingLayout;
@@ -19,12 +19,20 @@ interface BlockListProps {
 }
 
 /** Opens at the current position. A jump remounts it, since only the initial scroll is exact. */
-export const BlockList = memo(function BlockList({layout, handlers}: BlockListProps) {
-  const {blockCount} = useReaderSession().content;
+export const BlockList = memo(function MemoizedBlockList({layout, handlers}: BlockListProps) {
+  const {content, reader} = useReaderSession();
   const blocks = useReader(state => state.blocks);
   const alignment = useListAlignment(layout);
   const {listRef, initialScroll, probe} = alignment;
   const [isScrollable, setIsScrollable] = useState(true);
+  const [estimatedRowHeight] = useState(() =>
+    estimateRowHeight(
+      blocks,
+      reader.getState().position!.block,
+      layout.rows.paragraph,
+      layout.lineCharCount,
+    ),
+  );
   const lastBlock = blocks[blocks.length - 1];
 
   return (
@@ -37,7 +45,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
           keyExtractor={getBlockKey}
           renderItem={({item}) => <BlockRow block={item} layout={layout} handlers={handlers} />}
           recycleItems={false}
-          estimatedItemSize={layout.rows.paragraph.lineHeight * ESTIMATED_LINE_COUNT}
+          estimatedItemSize={estimatedRowHeight}
           drawDistance={DRAW_DISTANCE}
           initialScrollIndex={initialScroll}
           alwaysRender={{keys: alignment.pinnedKeys}}
@@ -47,7 +55,7 @@ export const BlockList = memo(function BlockList({layout, handlers}: BlockListPr
           ListHeaderComponent={<View style={{height: layout.readingLineTop}} />}
           estimatedHeaderSize={layout.readingLineTop}
           ListFooterComponent={
-            lastBlock?.index === blockCount - 1 ? (
+            lastBlock?.index === content.blockCount - 1 ? (
               <ClosingMark lastBlock={lastBlock} layout={layout} isScrollable={isScrollable} />
             ) : null
           }

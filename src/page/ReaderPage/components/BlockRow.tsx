@@ -19,7 +19,7 @@ interface BlockRowProps {
   handlers: BlockHandlers;
 }
 
-export const BlockRow = memo(function BlockRow({block, layout, handlers}: BlockRowProps) {
+export const BlockRow = memo(function MemoizedBlockRow({block, layout, handlers}: BlockRowProps) {
   const {t} = useTranslation();
   const {actions, isBookmarked} = useBlockActions(block);
   const highlight = useReader(({highlight: current}) =>

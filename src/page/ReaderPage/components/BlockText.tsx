@@ -4,11 +4,10 @@ import type {Theme} from '../../../design-system/theme';
 import {radius} from '../../../design-system/tokens';
 import {useStyles} from '../../../design-system/useTheme';
 import type {DocumentBlock} from '../../../domain/document';
+import {getListNumber} from '../../../domain/listNumber';
 import {type ReadingLayout, TEXT_MARGIN} from '../hooks/useReadingLayout';
 
 const BULLET = '•';
-/** Matches the number of an ordered item: `12.`, `2.1.`, `(a)` or `iv)`. */
-const LIST_NUMBER_PATTERN = /^\(?(?:\d{1,4}(?:\.\d{1,3}){0,3}|[a-z]|[ivxlc]{2,6})[.)] (?=.)/i;
 const LIST_INDENT_EM = 1.7;
 
 interface BlockTextProps {
@@ -24,7 +23,7 @@ export function BlockText({block, layout, highlight, isBookmarked, textEnd}: Blo
   const styles = useStyles(createStyles);
   const {textStyle, paddingTop} = layout.rows[block.kind];
   const isListItem = block.kind === 'listItem';
-  const listNumber = (isListItem && LIST_NUMBER_PATTERN.exec(block.text)?.[0]) || '';
+  const listNumber = isListItem ? getListNumber(block.text) : '';
   const textStart = listNumber.length;
   const isNumberHighlighted = highlight !== undefined && highlight.start < textStart;
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReader} from '../hooks/ReaderContext';
@@ -6,12 +7,18 @@ import {BlockList} from './BlockList';
 import type {BlockHandlers} from './BlockRow';
 import {LineFocusMask} from './LineFocusMask';
 
-export const ReadingArea = memo(function ReadingArea({handlers}: {handlers: BlockHandlers}) {
+export const ReadingArea = memo(function MemoizedReadingArea({
+  handlers,
+}: {
+  handlers: BlockHandlers;
+}) {
   const layout = useReadingLayout();
   const jumpCount = useReader(state => state.jumpCount);
+  // The rows of a covered screen can measure 0, and the list would mount rows without end.
+  const isFocused = useIsFocused();
   return (
     <View style={styles.area}>
-      <BlockList key={jumpCount} layout={layout} handlers={handlers} />
+      {isFocused && <BlockList key={jumpCount} layout={layout} handlers={handlers} />}
       {layout.hasLineFocus && <LineFocusMask layout={layout} />}
     </View>
   );

@@ -32,7 +32,7 @@ function MatchRow({match, outline, onSelect}: MatchProps & {match: SearchMatch})
   );
 }
 
-const MatchList = memo(function MatchList({
+const MatchList = memo(function MemoizedMatchList({
   result: {query, matches, isTruncated},
   ...props
 }: MatchProps & {result: SearchResult & {query: string}}) {

@@ -1,6 +1,8 @@
 import type {DocumentBlock} from '../../../domain/document';
 import {getBlockStart, getPositionAtRange, type ReaderPosition} from './readerPosition';
 
+const SAMPLE_BLOCK_COUNT = 10;
+
 /** A row is `paddingTop` followed by whole lines. */
 export interface RowMetrics {
   paddingTop: number;
@@ -35,4 +37,17 @@ export function estimatePositionInRow(
   }
   const start = Math.floor((block.text.length * lineIndex) / lineCount);
   return getPositionAtRange(block, {start, end: start + 1});
+}
+
+/** Averages the rows from `firstBlock` on. The list sizes its first render by the result. */
+export function estimateRowHeight(
+  blocks: DocumentBlock[],
+  firstBlock: DocumentBlock,
+  {paddingTop, lineHeight}: RowMetrics,
+  lineCharCount: number,
+): number {
+  const start = firstBlock.index - blocks[0]!.index;
+  const sample = blocks.slice(start, start + SAMPLE_BLOCK_COUNT);
+  const lineCount = sample.reduce((sum, {text}) => sum + Math.ceil(text.length / lineCharCount), 0);
+  return paddingTop + (lineCount / sample.length) * lineHeight;
 }

@@ -72,10 +72,7 @@ export function useListAlignment(layout: ReadingLayout) {
 
   function alignToProbe({nativeEvent}: LayoutChangeEvent): void {
     const {height} = nativeEvent.layout;
-    // A screen that is not displayed has no layout.
-    if (height === 0) {
-      return;
-    }
+
     const scrollTarget = getScrollTarget(getLastLineIndex(height, layout.rows[block.kind]));
     setMeasuredRequest(request);
     setOpening(current => current ?? {request, scrollTarget});

@@ -37,14 +37,15 @@ export function useReadingLayout() {
     const charWidth =
       bodyStyle.fontSize * CHAR_WIDTH_EM[hasDyslexiaFont ? 'dyslexia' : 'standard'] +
       bodyStyle.letterSpacing;
+    const columnWidth = Math.min(screenWidth - 2 * TEXT_MARGIN, MAX_LINE_CHAR_COUNT * charWidth);
     return {
       rows: {
         heading: createRow('heading', headingStyle),
         paragraph: createRow('paragraph'),
         listItem: createRow('listItem'),
       },
-      charWidth,
-      columnWidth: Math.min(screenWidth - 2 * TEXT_MARGIN, MAX_LINE_CHAR_COUNT * charWidth),
+      columnWidth,
+      lineCharCount: Math.max(1, columnWidth / charWidth),
       screenWidth,
       // Bold letters are wider, so the intensity moves line breaks.
       intensity,
