@@ -11,7 +11,6 @@ import {useIsShortWindow} from './hooks/useIsShortWindow';
 import {IconButton} from './IconButton';
 import {Overlay, type OverlayControls} from './Overlay';
 import {createBottomSheetStyles} from './styles/bottomSheetStyles';
-import {layoutStyles} from './styles/layoutStyles';
 import {Text} from './Text';
 
 const SWIPE_START_DISTANCE = 6;
@@ -83,7 +82,7 @@ export function BottomSheet({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <Text role="heading" variant="title" numberOfLines={2} style={layoutStyles.fill}>
+                <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
                   {title}
                 </Text>
                 {headerAction}

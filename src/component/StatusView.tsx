@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Theme} from '../design-system/theme';
-import {radius, spacing} from '../design-system/tokens';
+import {MAX_CONTENT_WIDTH, radius, spacing} from '../design-system/tokens';
 import {useStyles} from '../design-system/useTheme';
 import {useAnnouncement} from './hooks/useAnnouncement';
 import {useIsShortWindow} from './hooks/useIsShortWindow';
@@ -37,11 +37,11 @@ export function StatusView({
   children,
 }: StatusViewProps) {
   const styles = useStyles(createStyles);
-  const isShortWindow = useIsShortWindow();
+  const hasTwoColumns = useIsShortWindow() && children !== undefined;
   const [viewportHeight = Infinity, onViewportLayout] = useMeasuredHeight();
   const [bodyHeight = 0, onBodyLayout] = useMeasuredHeight();
   const freeHeight = viewportHeight - bodyHeight - VERTICAL_SPACING;
-  const hasPicture = freeHeight >= ICON_CIRCLE_SIZE;
+  const hasPicture = !hasTwoColumns && freeHeight >= ICON_CIRCLE_SIZE;
   useAnnouncement(isError ? title : null);
 
   return (
@@ -58,7 +58,7 @@ export function StatusView({
           <Icon name={icon} size={40} color={isError ? 'danger' : 'accent'} />
         </View>
       )}
-      <View onLayout={onBodyLayout} style={[styles.body, isShortWindow && styles.twoColumnBody]}>
+      <View onLayout={onBodyLayout} style={[styles.body, hasTwoColumns && styles.twoColumnBody]}>
         <View style={styles.texts}>
           <Text role="heading" variant="title" style={layoutStyles.centeredText}>
             {title}
@@ -94,7 +94,7 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.surfaceVariant,
     },
     body: {width: '100%', alignItems: 'center', justifyContent: 'center', gap: spacing.xl},
-    twoColumnBody: {flexDirection: 'row', gap: spacing.xxl},
+    twoColumnBody: {maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row', gap: spacing.xxl},
     texts: {width: '100%', maxWidth: 340, flexShrink: 1, gap: spacing.sm},
     actions: {width: '100%', maxWidth: 326, flexShrink: 1, gap: spacing.md},
   });

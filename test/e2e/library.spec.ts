@@ -41,6 +41,22 @@ test('a swipe deletes the continue-reading card after confirmation', async ({pag
   await expect(page.getByRole('button', {name: '% read, '})).toHaveCount(4);
 });
 
+test('a swipe closes the row that was open before', async ({page}) => {
+  await openPreview(page, {samples: 1});
+  const firstRow = getDocumentRow(page, 'Biology notes, week 4');
+  const closedBox = await firstRow.boundingBox();
+  await swipeRow(page, 'Biology notes, week 4');
+  await page.getByTestId('swipe-rename').nth(1).hover();
+  await swipeRow(page, 'Sonntag am Fluss');
+  await expect.poll(() => firstRow.boundingBox()).toEqual(closedBox);
+});
+
+test('the empty state keeps its actions in view in landscape', async ({page}) => {
+  await page.setViewportSize({width: 844, height: 390});
+  await openPreview(page);
+  await expect(getButton(page, 'Write text')).toBeInViewport({ratio: 1});
+});
+
 test('a sheet closes with a swipe down', async ({page}) => {
   await openPreview(page, {samples: 1});
   await getButton(page, 'Add').click();

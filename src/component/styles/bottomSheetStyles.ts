@@ -30,5 +30,6 @@ export const createBottomSheetStyles = ({colors}: Theme) =>
       paddingRight: spacing.sm,
       paddingBottom: spacing.xs,
     },
+    title: {flex: 1, paddingVertical: 6},
     content: {paddingBottom: spacing.md},
   });

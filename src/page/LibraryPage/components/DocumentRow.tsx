@@ -27,13 +27,7 @@ interface DocumentRowProps {
  * Uses React Native's Pressable, because gesture-handler's drops `aria-*` props, and on iOS the
  * accessibility actions too. It can fire at the end of a swipe, so a swiped row ignores it.
  */
-export const DocumentRow = memo(function DocumentRow({
-  document,
-  isFeatured,
-  nowMs,
-  onAction,
-  onSwipeStart,
-}: DocumentRowProps) {
+function SwipeableRow({document, isFeatured, nowMs, onAction, onSwipeStart}: DocumentRowProps) {
   const {t} = useTranslation();
   const styles = useStyles(createRowStyles);
   const summary = useDocumentSummary(document, nowMs);
@@ -90,4 +84,6 @@ export const DocumentRow = memo(function DocumentRow({
       </View>
     </Swipeable>
   );
-});
+}
+
+export const DocumentRow = memo(SwipeableRow);

@@ -34,6 +34,10 @@ export function ProductCard({product, purchase}: {product: Product; purchase: Pu
         </View>
         <Text variant="title">{localizedPrice}</Text>
       </View>
+      {/* Above the button, so that it appears in view. */}
+      {errorCode && (
+        <Notice tone={ERROR_TONES[errorCode]} message={t(`billing.error.${errorCode}`)} />
+      )}
       <Button
         variant={isFeatured ? 'primary' : 'secondary'}
         label={t(`paywall.buy.${type}`)}
@@ -42,9 +46,6 @@ export function ProductCard({product, purchase}: {product: Product; purchase: Pu
         disabled={purchasingProductType !== null && purchasingProductType !== type}
         onPress={() => purchase.buyProduct(product)}
       />
-      {errorCode && (
-        <Notice tone={ERROR_TONES[errorCode]} message={t(`billing.error.${errorCode}`)} />
-      )}
     </View>
   );
 }
