@@ -59,21 +59,16 @@ function createDecoder(bytes: Uint8Array, declaredEncoding?: string | null) {
   );
 }
 
-/**
- * Decodes `bytes` by their byte order mark, else by `declaredEncoding` if that is a WHATWG label,
- * else by the detected encoding. Throws a `corrupt` `ImportError` if detection finds binary data.
- */
-export function decodeText(bytes: Uint8Array, declaredEncoding?: string | null): string {
-  return createDecoder(bytes, declaredEncoding).decode(bytes);
-}
-
 export interface TextChunk {
   text: string;
   /** The fraction of the input that ends with this chunk. */
   progress: number;
 }
 
-/** Like `decodeText`, but decodes on demand, so the caller can yield or stop between chunks. */
+/**
+ * Decodes `bytes` on demand: by their byte order mark, else by `declaredEncoding` if that is a
+ * WHATWG label, else by the detected encoding. Throws a `corrupt` `ImportError` for binary data.
+ */
 export function* decodeTextChunks(
   bytes: Uint8Array,
   declaredEncoding?: string | null,

@@ -14,11 +14,9 @@ const SIGNATURE_PATTERNS: [Signature, RegExp][] = [
 /* eslint-enable no-control-regex */
 
 const OLE_DIRECTORY_ENTRY_BYTE_COUNT = 128;
-/** The name of the stream that holds a password-protected Office Open XML file, in UTF-16LE. */
-const ENCRYPTED_PACKAGE_NAME = Array.from('EncryptedPackage').flatMap(character => [
-  character.charCodeAt(0),
-  0,
-]);
+/** The stream that holds a password-protected Office Open XML file. Its letter case is free. */
+const ENCRYPTED_PACKAGE_NAME = Array.from('encryptedpackage');
+const FIRST_NAME_BYTES = Array.from('eE', char => char.charCodeAt(0));
 
 export function detectSignature(bytes: Uint8Array): Signature | null {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
@@ -27,12 +25,16 @@ export function detectSignature(bytes: Uint8Array): Signature | null {
 
 /** Directory entries are aligned and begin with their name, so no sector chain has to be followed. */
 export function hasEncryptedPackage(oleBytes: Uint8Array): boolean {
-  const [firstNameByte] = ENCRYPTED_PACKAGE_NAME;
+  // Names are in UTF-16LE.
+  const readChar = (offset: number) =>
+    String.fromCharCode((oleBytes[offset] ?? 0) + 0x100 * (oleBytes[offset + 1] ?? 0));
   const isNameAt = (offset: number) =>
-    ENCRYPTED_PACKAGE_NAME.every((byte, index) => oleBytes[offset + index] === byte);
+    ENCRYPTED_PACKAGE_NAME.every(
+      (char, index) => readChar(offset + 2 * index).toLowerCase() === char,
+    );
   const byteCount = oleBytes.length;
   for (let offset = 0; offset < byteCount; offset += OLE_DIRECTORY_ENTRY_BYTE_COUNT) {
-    if (oleBytes[offset] === firstNameByte && isNameAt(offset)) {
+    if (FIRST_NAME_BYTES.includes(oleBytes[offset]!) && isNameAt(offset)) {
       return true;
     }
   }

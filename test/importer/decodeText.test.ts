@@ -1,4 +1,4 @@
-import {decodeText, decodeTextChunks} from '../../src/importer/decodeText';
+import {decodeTextChunks} from '../../src/importer/decodeText';
 import {encodeText} from './txt/buildTxt';
 
 const FRENCH = 'L’été dernier, ma sœur a visité le musée près de la rivière… Quelle journée !';
@@ -6,7 +6,11 @@ const SIMPLIFIED = '今天早上我们在学校的图书馆里读书，下午一
 const TRADITIONAL = '今天早上我們在學校的圖書館裡讀書，下午一起去公園散步，晚上回家吃飯。';
 const RUSSIAN = 'Сегодня утром мы читали книги в школьной библиотеке, а вечером гуляли в парке.';
 
-describe('decodeText', () => {
+function decodeText(bytes: Uint8Array, declaredEncoding?: string): string {
+  return Array.from(decodeTextChunks(bytes, declaredEncoding), chunk => chunk.text).join('');
+}
+
+describe('encodings', () => {
   it.each([
     ['utf-8', FRENCH],
     ['windows-1252', FRENCH],

@@ -82,8 +82,10 @@ describe('errors', () => {
     await expectErrorCode(parseBytes(bytes, 'a.zip'), 'unsupported');
   });
 
-  test('a password-protected DOCX is protected', () =>
-    expectErrorCode(parseBytes(createOleBytes('EncryptedPackage'), 'a.docx'), 'protected'));
+  test.each(['EncryptedPackage', 'ENCRYPTEDPACKAGE'])(
+    'a DOCX with the stream %s is protected',
+    name => expectErrorCode(parseBytes(createOleBytes(name), 'a.docx'), 'protected'),
+  );
 
   test('a legacy Word file is unsupported', () =>
     expectErrorCode(parseBytes(createOleBytes('WordDocument'), 'a.doc'), 'unsupported'));

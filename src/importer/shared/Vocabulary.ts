@@ -9,18 +9,20 @@ const MAX_WORD_LENGTH = 40;
 /** Shorter words are also common syllables: "in-to", "be-low". */
 const MIN_COMPOUND_PART_LENGTH = 3;
 /** Hyphenated text breaks a word on far more lines than this. */
-const MAX_UNHYPHENATED_SHARE = 0.015;
-const MIN_SAMPLE_LINE_COUNT = 60;
+const MAX_UNHYPHENATED_SHARE = 0.025;
+/** Unhyphenated text confirms a few breaks too, where it spells a compound in both ways. */
+const MIN_CONFIRMED_BREAK_SHARE = 0.2;
+const MIN_SAMPLE_LINE_COUNT = 40;
 /** Shorter lines are rarely wrapped, so they say nothing about hyphenation. */
-const MIN_SAMPLE_LINE_LENGTH = 50;
+const MIN_SAMPLE_LINE_LENGTH = 30;
 
-const CONJUNCTION = /^(?:and|or|und|oder|bzw|sowie)$/;
+const CONJUNCTION = /^(?:and|or|und|oder|bis|bzw|sowie)$/;
 const ENGLISH_COMPOUND_START = /^(?:self|well|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
 const ENGLISH_PREFIX =
-  /^(?:.{1,3}|over|under|fore|with|there|where|here|some|every|counter|super)$/;
+  /^(?:.{1,3}|over|under|fore|with|there|where|here|some|every|counter|super|through)$/;
 const ENGLISH_SUFFIX =
-  /^(?:ish|less|ness|ing|ed|est|able|ward|ship|hood|like|wise|some|age|ally|ant)/;
-const ENGLISH_PARTICIPLE = /^[^aeiou]*[aeiou]+[^aeiou]+ed$/;
+  /^(?:ish|less|ness|ing|ed|est|able|ward|ship|hood|like|wise|some|age|ally|ant|sel[fv])/;
+const ENGLISH_PARTICIPLE = /^(?!e[nr]ed)[^aeiou]*[aeiou]+[^aeiou]+ed$/;
 
 /** What replaces a hyphen at the end of a line. */
 type HyphenReplacement = '' | '-' | '- ';
@@ -38,21 +40,23 @@ export class Vocabulary {
   private readonly compoundEnds = new Set<string>();
   private sampleLineCount = 0;
   private brokenWordCount = 0;
-  private hasConfirmedHyphenation = false;
+  /** The first part of a broken word whose rest is yet to come, possibly on the next page. */
+  private brokenStart = '';
+  /** Broken words that also occur whole. */
+  private confirmedBreakCount = 0;
 
   addPage(lines: {text: string}[]): void {
     const pageText = lines
       .map(({text}) => (text.endsWith(' -') ? `${text.slice(0, -2)}-` : text))
       .join('\n');
-    let brokenStart = '';
     (pageText.toLowerCase().match(WORD) ?? []).forEach(word => {
       // Neither part of a broken word is a word.
-      if (brokenStart !== '') {
+      if (this.brokenStart !== '') {
         this.brokenWordCount++;
-        this.hasConfirmedHyphenation ||= this.words.has(brokenStart + word);
-        brokenStart = '';
+        this.confirmedBreakCount += this.words.has(this.brokenStart + word) ? 1 : 0;
+        this.brokenStart = '';
       } else if (!this.words.has(word)) {
-        brokenStart = word.endsWith('-') ? word.slice(0, -1) : '';
+        this.brokenStart = word.endsWith('-') ? word.slice(0, -1) : '';
         this.addWord(word);
       }
     });
@@ -66,7 +70,7 @@ export class Vocabulary {
       return false;
     }
     const isFragment = !this.words.has(start) || !this.words.has(end);
-    return this.words.has(start + end) || (this.hasConfirmedHyphenation && isFragment);
+    return this.words.has(start + end) || (this.hasConfirmedHyphenation() && isFragment);
   }
 
   /** Decides on the hyphen that ends `text`, where `nextText` is the next line. */
@@ -121,10 +125,14 @@ export class Vocabulary {
     return hasPrecedent && this.isWord(start) && this.isWord(end);
   }
 
+  private hasConfirmedHyphenation(): boolean {
+    return this.confirmedBreakCount > MIN_CONFIRMED_BREAK_SHARE * this.brokenWordCount;
+  }
+
   /** A document that does not break words has a hyphen at a line end only in a compound. */
   private isUnhyphenated(): boolean {
     return (
-      !this.hasConfirmedHyphenation &&
+      !this.hasConfirmedHyphenation() &&
       this.sampleLineCount >= MIN_SAMPLE_LINE_COUNT &&
       this.brokenWordCount <= MAX_UNHYPHENATED_SHARE * this.sampleLineCount
     );
