@@ -84,7 +84,10 @@ module.exports = {
         ],
       },
     },
-    {files: ['dev/**', 'scripts/**', 'test/**'], env: {browser: true, node: true, es2022: true}},
+    {
+      files: ['dev/**', 'scripts/**', 'test/**', '*.config.js'],
+      env: {browser: true, node: true, es2022: true},
+    },
     {
       files: ['test/**'],
       rules: {'jest/expect-expect': ['error', {assertFunctionNames: ['expect*', 'fc.assert']}]},

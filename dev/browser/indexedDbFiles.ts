@@ -1,5 +1,5 @@
 import {toHex} from '@exodus/bytes/hex.js';
-import {createStore, del, entries, get, set, update} from 'idb-keyval';
+import {createStore, del, get, getMany, keys, set, update} from 'idb-keyval';
 import type {AppFile, ExternalFile, FileService} from '../../src/service/files';
 
 interface StoredFile {
@@ -65,8 +65,11 @@ export const indexedDbFiles: FileService = {
   deleteFile: file => del(getPath(file), fileStore),
   async listFiles(directory) {
     const prefix = `${directory}/`;
-    return (await entries<string, StoredFile>(fileStore))
-      .filter(([path]) => path.startsWith(prefix))
-      .map(([path, {modifiedAtMs}]) => ({name: path.slice(prefix.length), modifiedAtMs}));
+    const paths = (await keys<string>(fileStore)).filter(path => path.startsWith(prefix));
+    const storedFiles = await getMany<StoredFile | undefined>(paths, fileStore);
+    return paths.map((path, index) => ({
+      name: path.slice(prefix.length),
+      modifiedAtMs: storedFiles[index]?.modifiedAtMs ?? 0,
+    }));
   },
 };
