@@ -1,16 +1,16 @@
 import {DefaultTheme, type Theme as NavigationTheme} from '@react-navigation/native';
-import {configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, DefaultTheme as basePaperTheme, type MD3Theme} from 'react-native-paper';
 import type {Theme} from './theme';
 import {fontFamily} from './tokens';
 
 export function createPaperTheme({isDark, colors}: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const {surface} = colors;
   return {
-    ...baseTheme,
+    ...basePaperTheme,
+    dark: isDark,
     fonts: configureFonts({config: {fontFamily: fontFamily.sans}}),
     colors: {
-      ...baseTheme.colors,
+      ...basePaperTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
