@@ -5,8 +5,8 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
-import {motionMs, spacing, TOP_BAR_HEIGHT} from '../design-system/tokens';
-import {useStyles} from '../design-system/useTheme';
+import {motionMs, spacing} from '../design-system/tokens';
+import {useStyles, useTheme} from '../design-system/useTheme';
 import {useIsShortWindow} from './hooks/useIsShortWindow';
 import {IconButton} from './IconButton';
 import {Overlay, type OverlayControls} from './Overlay';
@@ -60,7 +60,10 @@ export function BottomSheet({
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - visibility.get()) * sheetHeight.get()}],
   }));
-  const topGap = useIsShortWindow() ? spacing.sm : TOP_BAR_HEIGHT;
+  const {documentTitle, barSubtitle} = useTheme().typography;
+  // The sheet stops below the top bar, so that it does not cut through the title.
+  const topBarHeight = documentTitle.lineHeight + barSubtitle.lineHeight + spacing.lg;
+  const topGap = useIsShortWindow() ? spacing.sm : topBarHeight;
   const frameInsets = {
     paddingTop: insets.top + topGap,
     paddingLeft: insets.left,

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {spacing, TOP_BAR_HEIGHT} from '../design-system/tokens';
+import {spacing} from '../design-system/tokens';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -44,7 +44,7 @@ export function TopBar({title, subtitle, leadingAction = 'back', children}: TopB
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: TOP_BAR_HEIGHT,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,

@@ -93,7 +93,6 @@ export const motionMs = {fast: 120, normal: 200, slow: 320} as const;
 export const fontFamily = {serif: 'Literata', sans: 'Inter', dyslexia: 'OpenDyslexic'} as const;
 
 export const MIN_TOUCH_SIZE = 44;
-export const TOP_BAR_HEIGHT = 56;
 export const SCREEN_MARGIN = 20;
 /** Lists, forms and sheets stay this narrow on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;

@@ -32,6 +32,8 @@ function findSmallTargets(page) {
 for (const tour of TOURS.filter(({isSlow, logsErrors}) => !isSlow && !logsErrors)) {
   test(`no scene of the ${tour.name} tour has a serious violation`, async ({page}) => {
     test.setTimeout(TOUR_TIMEOUT_MS);
+    // Text that is still fading in would fail the contrast rule.
+    await page.emulateMedia({reducedMotion: 'reduce'});
     async function onScene(sceneName) {
       const violations = [...(await findSmallTargets(page)), ...(await findAxeViolations(page))];
       expect.soft(violations, sceneName).toEqual([]);

@@ -18,6 +18,11 @@ export const VARIANTS = [
   {name: 'german-320', viewport: SMALL_PHONE, options: {locale: 'de-DE'}},
   {name: 'basque-320', viewport: SMALL_PHONE, options: {locale: 'eu-ES'}},
   {name: 'text-200', viewport: PHONE, options: {textScale: '2'}},
+  {
+    name: 'german-text-200',
+    viewport: {width: 360, height: 740},
+    options: {locale: 'de-DE', textScale: '2'},
+  },
   {name: 'dyslexia', viewport: PHONE, settings: LARGEST_DYSLEXIA_SETTINGS},
   {name: 'chinese', viewport: PHONE, options: {locale: 'zh-Hans-CN'}},
   {name: 'landscape', viewport: {width: 844, height: 390}},

@@ -51,6 +51,7 @@ export function AppearanceSheet({isOpen, onClose}: {isOpen: boolean; onClose(): 
           variant="text"
           isCompact
           label={t('appearance.reset')}
+          narrowForm={{icon: 'restore', belowWidth: 310}}
           onPress={() => updateSettings(DEFAULT_APPEARANCE)}
         />
       }>

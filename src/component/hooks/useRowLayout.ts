@@ -1,16 +1,12 @@
-import {useWindowDimensions} from 'react-native';
-import {useTheme} from '../../design-system/useTheme';
+import {MIN_WIDTH_FOR_DECORATION, useScaledWindowWidth} from './useScaledWindowWidth';
 
-/** Both are in points at the default text size. */
 const MIN_WIDTH_FOR_TRAILING_VALUE = 360;
-const MIN_WIDTH_FOR_ICON = 240;
 
 /** As the text grows or the screen narrows, a grouped row leaves more of its width to the label. */
 export function useRowLayout() {
-  const {textScale} = useTheme();
-  const width = useWindowDimensions().width / textScale;
+  const width = useScaledWindowWidth();
   return {
     hasTrailingValue: width >= MIN_WIDTH_FOR_TRAILING_VALUE,
-    hasIcon: width >= MIN_WIDTH_FOR_ICON,
+    hasIcon: width >= MIN_WIDTH_FOR_DECORATION,
   };
 }

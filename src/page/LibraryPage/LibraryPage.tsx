@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ActionSheet} from '../../component/ActionSheet';
 import {AdSlot} from '../../component/AdSlot';
+import {Button} from '../../component/Button';
 import {usePickFile} from '../../component/hooks/usePickFile';
 import {Screen} from '../../component/Screen';
 import {TabHeader} from '../../component/TabHeader';
 import {useLibrary} from '../../store/AppContext';
-import {AddButton} from './components/AddButton';
 import {LibraryContent} from './components/LibraryContent';
 
 export function LibraryPage() {
@@ -29,7 +29,15 @@ export function LibraryPage() {
   return (
     <Screen hasBottomInset={false}>
       <TabHeader title={t('tabs.library')}>
-        {hasDocuments && <AddButton onPress={openAddSheet} />}
+        {hasDocuments && (
+          <Button
+            isCompact
+            icon="plus"
+            label={t('library.add')}
+            narrowForm={{icon: 'plus', belowWidth: 380}}
+            onPress={openAddSheet}
+          />
+        )}
       </TabHeader>
       <LibraryContent onImportFile={importFile} onWriteText={writeText} />
       <AdSlot placement="library" />

@@ -3,21 +3,22 @@ import {resolveLanguage} from '../../../src/i18n/resolveLanguage';
 import {getButton, openPreview} from './previewActions';
 import {installStorageFaults, seedSettings} from './previewStorage';
 
-const QUIET_PERIOD_MS = 120;
+const QUIET_FRAME_COUNT = 6;
 /** Ends the wait in a scene that never stops changing, such as one with a spinner. */
 const SETTLE_TIMEOUT_MS = 1_200;
 
 /** Resolves once the DOM has stopped changing, which includes the app's animations. */
 function waitUntilSettled(page) {
   return page.evaluate(
-    ([quietPeriodMs, timeoutMs]) =>
+    ([minQuietFrameCount, timeoutMs]) =>
       new Promise(resolve => {
         const startMs = performance.now();
-        let lastChangeMs = startMs;
-        const observer = new MutationObserver(() => (lastChangeMs = performance.now()));
+        let quietFrameCount = 0;
+        const observer = new MutationObserver(() => (quietFrameCount = 0));
         observer.observe(document.body, {subtree: true, childList: true, attributes: true});
         requestAnimationFrame(function checkFrame(nowMs) {
-          if (nowMs - lastChangeMs > quietPeriodMs || nowMs - startMs > timeoutMs) {
+          quietFrameCount += 1;
+          if (quietFrameCount > minQuietFrameCount || nowMs - startMs > timeoutMs) {
             observer.disconnect();
             resolve();
           } else {
@@ -25,7 +26,7 @@ function waitUntilSettled(page) {
           }
         });
       }),
-    [QUIET_PERIOD_MS, SETTLE_TIMEOUT_MS],
+    [QUIET_FRAME_COUNT, SETTLE_TIMEOUT_MS],
   );
 }
 

@@ -22,6 +22,7 @@ export function EditorFooter({charCount, canPaste, onPaste}: EditorFooterProps) 
         variant="secondary"
         icon="content-paste"
         label={t('editor.paste')}
+        narrowForm={{icon: 'content-paste', belowWidth: 240}}
         disabled={!canPaste}
         onPress={onPaste}
       />

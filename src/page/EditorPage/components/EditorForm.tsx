@@ -56,6 +56,7 @@ export function EditorForm({initialDraft, isRecovered = false}: EditorFormProps)
         <Button
           isCompact
           label={t('common.save')}
+          narrowForm={{icon: 'check', belowWidth: 240}}
           disabled={draft.body.trim() === ''}
           isBusy={isSaving}
           onPress={editor.requestSave}

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ProgressBar} from '../../../component/ProgressBar';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
@@ -7,13 +6,6 @@ import {useStyles} from '../../../design-system/useTheme';
 import type {DocumentSummary} from '../hooks/useDocumentSummary';
 import {createRowStyles} from '../styles/rowStyles';
 
-function getHeadlineKey(progress: number) {
-  if (progress === 0) {
-    return 'library.startReading';
-  }
-  return progress < 1 ? 'library.continueReading' : 'library.finished';
-}
-
 export function DocumentDetails({
   summary,
   isFeatured,
@@ -21,13 +13,12 @@ export function DocumentDetails({
   summary: DocumentSummary;
   isFeatured: boolean;
 }) {
-  const {t} = useTranslation();
   const styles = useStyles(createRowStyles);
   return (
     <View style={styles.details}>
       {isFeatured && (
         <Text variant="captionStrong" color="accent">
-          {t(getHeadlineKey(summary.progress))}
+          {summary.headline}
         </Text>
       )}
       <Text variant={isFeatured ? 'featuredDocumentTitle' : 'documentTitle'} numberOfLines={2}>

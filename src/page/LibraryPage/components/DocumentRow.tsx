@@ -2,6 +2,7 @@ import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {useRowLayout} from '../../../component/hooks/useRowLayout';
 import {IconButton} from '../../../component/IconButton';
 import {useStyles} from '../../../design-system/useTheme';
 import type {Document} from '../../../domain/document';
@@ -31,6 +32,7 @@ function SwipeableRow({document, isFeatured, nowMs, onAction, onSwipeStart}: Doc
   const {t} = useTranslation();
   const styles = useStyles(createRowStyles);
   const summary = useDocumentSummary(document, nowMs);
+  const {hasIcon: hasCover} = useRowLayout();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
   const canRename = document.status === 'ready';
@@ -71,7 +73,7 @@ function SwipeableRow({document, isFeatured, nowMs, onAction, onSwipeStart}: Doc
           onPress={() => handlePress('open')}
           onLongPress={() => handlePress('menu')}
           style={({pressed}) => [styles.openButton, pressed && styles.pressed]}>
-          <Cover document={document} width={isFeatured ? 72 : 52} />
+          {hasCover && <Cover document={document} width={isFeatured ? 72 : 52} />}
           <DocumentDetails summary={summary} isFeatured={isFeatured} />
         </Pressable>
         <IconButton

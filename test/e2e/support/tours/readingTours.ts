@@ -1,4 +1,4 @@
-import {buildPdf, stackLines} from '../../../importer/pdf/buildPdf';
+import {createPdfDocument, stackLines} from '../../../importer/pdf/buildPdf';
 import {setStorageFault} from '../previewStorage';
 
 const STORY_TITLE = 'The Keeper of the Light';
@@ -14,6 +14,14 @@ async function openDocument(app, title) {
 async function pressText(app, delay) {
   const {x, y, width} = await app.page.getByTestId('reader-list').boundingBox();
   await app.page.mouse.click(x + width / 2, y + 60, {delay});
+}
+
+/** The second of its three pages is a picture. */
+async function buildPartlyScannedPdf(pngBytes) {
+  const pages = [['Morning', '', SENTENCE], [], ['Evening', '', 'The harbor was quiet again.']];
+  const pdf = await createPdfDocument(pages.map(lines => stackLines(lines)));
+  pdf.getPage(1).drawImage(await pdf.embedPng(new Uint8Array(pngBytes)));
+  return pdf.save();
 }
 
 export const readerTour = {
@@ -48,7 +56,7 @@ export const readerTour = {
     await app.press('reader.stayHere');
 
     await app.press('appearance.title');
-    await app.showScene('appearance', 'appearance.reset');
+    await app.showScene('appearance', app.getButton('appearance.reset'));
     await app.page.getByRole('switch', {name: app.t('appearance.lineFocus')}).click();
     await app.showScene('appearance-switches', 'appearance.lineFocusHint');
     await app.closeOverlay();
@@ -67,8 +75,8 @@ export const documentKindTour = {
     await openDocument(app, '图书馆的秋天');
     await app.showScene('chinese', app.page.getByTestId(/^block-/));
 
-    const pages = [['Morning', '', SENTENCE], [], ['Evening', '', 'The harbor was quiet again.']];
-    await app.shareFile('Harbor report.pdf', await buildPdf(pages.map(lines => stackLines(lines))));
+    const pngBytes = await app.page.screenshot({clip: {x: 0, y: 0, width: 100, height: 100}});
+    await app.shareFile('Harbor report.pdf', await buildPartlyScannedPdf(pngBytes));
     await app.showScene('import-notice', app.getButton('reader.dismissNotice'));
     await app.press('reader.contents');
     await app.press('reader.goToPage');
