@@ -87,7 +87,10 @@ export class Vocabulary {
     }
     const startsCapitalizedWord = !startsLowerCase(nextText) && startsLowerCase(text.slice(-2));
     const isInChain = hasOtherHyphen && this.words.has(start) && this.words.has(end);
-    const isCompound = startsCapitalizedWord || isInChain || this.isLikelyCompound(start, end);
+    // Hyphenation leaves at least two letters on a line, so "x-" is part of a compound.
+    const isSingleLetter = start.length === 1 && this.words.has(end);
+    const isCompound =
+      isSingleLetter || startsCapitalizedWord || isInChain || this.isLikelyCompound(start, end);
     return isCompound || this.isUnhyphenated() ? '-' : '';
   }
 

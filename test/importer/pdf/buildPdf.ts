@@ -68,6 +68,8 @@ export function addOutlineEntry(document: PDFDocument, title: string): void {
 
 type PdfDictionary = Parameters<PDFDocument['context']['stream']>[1];
 
+export const HELVETICA: PdfDictionary = {Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica'};
+
 /** Builds one page whose content stream is `operators`, with the font dictionary `font` as /F1. */
 export async function buildRawPdf(font: PdfDictionary, operators: string): Promise<Uint8Array> {
   const document = await createPdfDocument([[]]);

@@ -1,12 +1,13 @@
 import {findDivisionName, getDivisionLevel} from '../../shared/chapterTitle';
 import {startsLowerCase} from '../../shared/characters';
 import type {BodyStyle, Line, OutlineEntry, Paragraph} from './model';
-import {hasWord, isCaption, startsWithBullet} from './textPatterns';
+import {hasWord, isCapitalizedTitle, isCaption, startsWithBullet} from './textPatterns';
 
 /** The smallest font size of levels 1, 2 and 3, as a multiple of the body's. */
 const LEVEL_SIZE_RATIOS = [1.5, 1.25, 1.12];
 const BOLD_HEADING_LEVEL = 4;
 const MIN_BOLD_SIZE_RATIO = 0.95;
+const MIN_SMALL_CAPS_SIZE_RATIO = 0.75;
 const MAX_CHAR_COUNT = 200;
 const MAX_LINE_COUNT = 4;
 const MAX_BOLD_LINE_COUNT = 2;
@@ -16,6 +17,8 @@ const MAX_SENTENCE_CHAR_COUNT = 60;
 const CLAUSE_END = /[.,;:。，；：][”"]?$/;
 const SECTION_NUMBER = /^(?:\d+|[A-Z](?=\.\d))((?:\.\d+)*)\.? /;
 const CHAPTER_NUMBER = /^(?:\d{1,3}|[A-Z])\.?$/;
+const ROMAN_NUMBER = /^[IVX]/;
+const SUBSECTION_TITLE = /^(?:[1-9]\d?(?:\.[1-9]\d?)+\.?|[A-H]\.) [A-ZÀ-Þ][^=]+[A-Za-zß-ÿ)?]$/;
 const NUMBERING = /^(?:[A-Za-z]+ )?(?:\d+|[A-Z])(?:\.\d+)*[.:]? /;
 const NON_ALPHANUMERIC = /[\s!-/:-@[-`{-~\u2010-\u2027]/g;
 
@@ -62,15 +65,25 @@ export class HeadingClassifier {
   private readonly outlineByPage = new Map<number, OutlineEntry[]>();
   /** The highest level that the outline or a section number has given to each style. */
   private readonly levelByStyle = new Map<string, number>();
+  private hasRomanSections = false;
 
   addOutlineEntries(pageNumber: number, entries: OutlineEntry[]): void {
     this.outlineByPage.set(pageNumber, entries);
   }
 
   /** Returns the level of `paragraph`, whose text is `text`, or undefined if it is no heading. */
-  findLevel(text: string, {lines, pageNumber}: Paragraph, body: BodyStyle): number | undefined {
+  findLevel(
+    text: string,
+    {lines, pageNumber, isSideways}: Paragraph,
+    body: BodyStyle,
+  ): number | undefined {
     const firstLine = lines[0]!;
-    if (text.length > MAX_CHAR_COUNT || lines.length > MAX_LINE_COUNT || firstLine.isTabular) {
+    if (
+      text.length > MAX_CHAR_COUNT ||
+      lines.length > MAX_LINE_COUNT ||
+      firstLine.isTabular ||
+      isSideways
+    ) {
       return undefined;
     }
     const outlineLevel = this.outlineByPage
@@ -80,7 +93,8 @@ export class HeadingClassifier {
     if (styleLevel === undefined) {
       const isLoneLine =
         lines.length === 1 && firstLine.fontSize >= MIN_BOLD_SIZE_RATIO * body.fontSize;
-      return isLoneLine ? (outlineLevel ?? findWordingLevel(text)) : undefined;
+      const namedLevel = isLoneLine ? (outlineLevel ?? findWordingLevel(text)) : undefined;
+      return namedLevel ?? this.findNumberingLevel(text, lines, body);
     }
     if (
       outlineLevel === undefined &&
@@ -99,5 +113,25 @@ export class HeadingClassifier {
       this.levelByStyle.set(styleKey, Math.min(statedLevel, knownLevel ?? statedLevel));
     }
     return statedLevel;
+  }
+
+  /** Recognizes "II. METHODS", "A. Samples" and "2.1 Samples", set in small capitals or italics. */
+  private findNumberingLevel(text: string, lines: Line[], body: BodyStyle): number | undefined {
+    if (
+      lines.length > MAX_BOLD_LINE_COUNT ||
+      lines[0]!.fontSize < MIN_SMALL_CAPS_SIZE_RATIO * body.fontSize
+    ) {
+      return undefined;
+    }
+    if (isCapitalizedTitle(text)) {
+      this.hasRomanSections ||= ROMAN_NUMBER.test(text);
+      return 1;
+    }
+    if (text.length > MAX_SENTENCE_CHAR_COUNT || !SUBSECTION_TITLE.test(text)) {
+      return undefined;
+    }
+    const depth = SECTION_NUMBER.exec(text)?.[1]?.split('.').length;
+    // Elsewhere, a capital with a period is an initial or an answer in a quiz.
+    return depth ?? (this.hasRomanSections ? 2 : undefined);
   }
 }

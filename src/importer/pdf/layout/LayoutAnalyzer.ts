@@ -10,10 +10,12 @@ import {removeLineNumbers} from './lineNumbers';
 import {buildLines} from './lines';
 import type {BodyStyle, OutlineEntry, Page, Paragraph, Run, Segment} from './model';
 import {removeNoteMarkers} from './noteMarkers';
-import {buildParagraphs} from './paragraphs';
+import {buildParagraphs, type TextArea} from './paragraphs';
 import {buildBoxes, orderBoxes} from './readingOrder';
 import {findRunningHeaders} from './runningHeaders';
 import {segmentPage} from './segments';
+import {findStamps} from './stamps';
+import {mergeWrappedRows} from './tableRows';
 
 export interface LayoutOutput {
   addBlock(block: RawBlock): void;
@@ -26,7 +28,7 @@ export interface LayoutOutput {
  * the body font and the spelling of a broken word show only across many pages.
  */
 export class LayoutAnalyzer {
-  /** Pages with no text besides a running header or a page number. */
+  /** Pages that have graphics, and no text besides a running header, a page number or a stamp. */
   textlessPageCount = 0;
 
   private readonly bodyStyleEstimator = new BodyStyleEstimator();
@@ -50,15 +52,16 @@ export class LayoutAnalyzer {
     const {pages} = this;
     this.pages = [];
     const body = this.bodyStyleEstimator.getBodyStyle();
-    const runningHeaders = findRunningHeaders(pages, body);
+    const repeatedSegments = new Set([...findRunningHeaders(pages, body), ...findStamps(pages)]);
     const pageParagraphs = [this.heldParagraphs];
     for (const page of pages) {
       await this.output.checkpoint();
       const paragraphs = [page.content, ...page.sidewaysContent].flatMap(segments => {
-        const bodySegments = segments.filter(segment => !runningHeaders.has(segment));
-        return this.findParagraphs(bodySegments, page, body);
+        const bodySegments = segments.filter(segment => !repeatedSegments.has(segment));
+        const area = {...page, isSideways: segments !== page.content};
+        return this.findParagraphs(bodySegments, area, body);
       });
-      this.textlessPageCount += paragraphs.length === 0 ? 1 : 0;
+      this.textlessPageCount += page.hasGraphics && paragraphs.length === 0 ? 1 : 0;
       pageParagraphs.push(paragraphs);
     }
     const paragraphs = joinContinuations(pageParagraphs.flat());
@@ -72,9 +75,10 @@ export class LayoutAnalyzer {
     }
   }
 
-  private findParagraphs(segments: Segment[], page: Page<Segment>, body: BodyStyle): Paragraph[] {
-    const lines = buildLines(separateColumns(removeNoteMarkers(removeLineNumbers(segments))));
+  private findParagraphs(segments: Segment[], area: TextArea, body: BodyStyle): Paragraph[] {
+    const textSegments = separateColumns(removeNoteMarkers(removeLineNumbers(segments)));
+    const lines = buildLines(mergeWrappedRows(textSegments, this.vocabulary));
     this.vocabulary.addPage(lines);
-    return buildParagraphs(orderBoxes(buildBoxes(lines, body)), page, body);
+    return buildParagraphs(orderBoxes(buildBoxes(lines, body)), area, body);
   }
 }

@@ -1,11 +1,11 @@
 import type {RawBlock} from '../../formatImporter';
-
+import type {Vocabulary} from '../../shared/Vocabulary';
 import {groupConsecutive} from './collections';
 import type {HeadingClassifier} from './HeadingClassifier';
 import {joinLines} from './joinLines';
-import {CELL_SEPARATOR} from './lines';
 import type {BodyStyle, Paragraph} from './model';
 import {
+  CELL_SEPARATOR,
   endsSentence,
   hasLetter,
   isCaption,
@@ -13,7 +13,6 @@ import {
   startsWithBullet,
   startsWithListMarker,
 } from './textPatterns';
-import type {Vocabulary} from '../../shared/Vocabulary';
 
 /** No font on the phone has a glyph for a private use character. */
 const UNPRINTABLE_CHARS = /[\ue000-\uf8ff\ufffd]|[\udb80-\udbff][\udc00-\udfff]/g;

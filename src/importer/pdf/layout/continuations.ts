@@ -1,6 +1,6 @@
 import {startsLowerCase} from '../../shared/characters';
 import {hasSameFontSize, isSmallerThan, type Line, type Paragraph} from './model';
-import {endsSentence, isCaption, startsWithListMarker} from './textPatterns';
+import {endsSentence, isCapitalizedTitle, isCaption, startsWithListMarker} from './textPatterns';
 
 /** A full-page figure may lie between the two parts of a paragraph. */
 export const MAX_PAGE_DISTANCE = 2;
@@ -9,8 +9,10 @@ const MAX_SKIPPED_COUNT = 150;
 const MAX_LINE_COUNT = 2_000;
 /** Shorter text without a sentence end is a label in a figure. */
 const MAX_LABEL_CHAR_COUNT = 30;
-
 const WIDTH_TOLERANCE = 0.25;
+/** One quotation directly after another is a change of speaker, which starts a paragraph. */
+const SPEECH_END = /[.!?。！？] ?[”"»«」]$/;
+const SPEECH_START = /^[“"«»„「]/;
 
 interface Candidate {
   index: number;
@@ -29,9 +31,10 @@ function isLabel({lines}: Paragraph): boolean {
 }
 
 /** True for what interrupts the text that ends in `lastLine`: a note, a caption, a table or code. */
-function isAside({lines}: Paragraph, lastLine: Line): boolean {
+function isAside({lines, isSideways}: Paragraph, lastLine: Line): boolean {
   const line = lines[0]!;
   return (
+    isSideways ||
     isSmallerThan(line, lastLine) ||
     line.isNote ||
     line.isTabular ||
@@ -47,7 +50,9 @@ function mayContinue(candidate: Paragraph, lastLine: Line): boolean {
     hasSameFontSize(lastLine, line) &&
     line.isBold === lastLine.isBold &&
     !isAside(candidate, lastLine) &&
-    !startsWithListMarker(line.text)
+    !(SPEECH_END.test(lastLine.text) && SPEECH_START.test(line.text)) &&
+    !startsWithListMarker(line.text) &&
+    !isCapitalizedTitle(line.text)
   );
 }
 
@@ -58,9 +63,12 @@ function isInLaterColumn(candidate: Paragraph, paragraph: Paragraph): boolean {
   );
 }
 
+function getWidth({left, right}: Line): number {
+  return right - left;
+}
+
 function hasSimilarWidth(first: Line, second: Line): boolean {
-  const width = first.right - first.left;
-  return Math.abs(second.right - second.left - width) <= WIDTH_TOLERANCE * width;
+  return Math.abs(getWidth(second) - getWidth(first)) <= WIDTH_TOLERANCE * getWidth(first);
 }
 
 /** Returns the paragraphs that may hold the continuation of `paragraph`, in reading order. */
@@ -68,10 +76,12 @@ function listCandidates(paragraph: Paragraph, following: Paragraph[]): Candidate
   const lastLine = getLastLine(paragraph);
   const candidates: Candidate[] = [];
   let followsText = false;
+  // Short text is a heading, unless a caption below it shows that it is part of a figure.
+  let followsLabel = false;
   let followsCaption = false;
   for (let index = 0; index < following.length; index++) {
     const other = following[index]!;
-    const maxPageDistance = followsText ? 1 : MAX_PAGE_DISTANCE;
+    const maxPageDistance = followsText || followsLabel ? 1 : MAX_PAGE_DISTANCE;
     if (other.pageNumber > paragraph.lastPageNumber + maxPageDistance) {
       break;
     }
@@ -79,21 +89,19 @@ function listCandidates(paragraph: Paragraph, following: Paragraph[]): Candidate
     const isEvident = !endsSentence(lastLine.text) && startsLowerCase(text);
     // Within a column, only a figure interrupts a sentence. A displayed formula belongs to it.
     const followsBreak = followsCaption || isInLaterColumn(other, paragraph);
-    const isPlausible = followsBreak && !isLabel(other) && (isEvident || !followsText);
+    const isPlausible =
+      followsBreak && !isLabel(other) && (isEvident || !(followsText || followsLabel));
     if (mayContinue(other, lastLine) && (isPlausible || (index === 0 && isEvident))) {
       candidates.push({index, isEvident, isSameWidth: hasSimilarWidth(lastLine, other.lines[0]!)});
     }
     const isText = !isAside(other, lastLine);
-    if (
-      isText &&
-      other.hasOpenEnd &&
-      !isLabel(other) &&
-      hasSimilarWidth(lastLine, getLastLine(other))
-    ) {
+    const isNarrower = getWidth(getLastLine(other)) < (1 - WIDTH_TOLERANCE) * getWidth(lastLine);
+    if (isText && other.hasOpenEnd && !isLabel(other) && !isNarrower) {
       // What follows continues that paragraph, if any.
       break;
     }
-    followsText ||= isText;
+    followsText ||= isText && !isLabel(other);
+    followsLabel = (followsLabel || isText) && !isCaption(text);
     followsCaption ||= isCaption(text);
   }
   return candidates;

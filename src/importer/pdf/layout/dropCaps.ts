@@ -1,11 +1,9 @@
-import type {Run} from './model';
+import {MIN_SPACE_EM, type Run} from './model';
 
 const INITIAL = /^[“"‘'«¿¡]?[A-ZÀ-ÞΑ-ΩА-Я]$/;
 const MIN_SIZE_RATIO = 1.7;
 const CAP_HEIGHT_EM = 0.7;
 const MAX_GAP_EM = 1.5;
-/** A first line that starts this far right of the second one starts with a space: "A man". */
-const MIN_SPACE_EM = 0.15;
 /** Browsers collapse the space after a drop cap. */
 const PRONOUN_AND_VERB = /I(?:am|was|ha(?:d|ve)|did|[cw]ould|sh(?:all|ould)|will|never|remember)\b/;
 /** More large initials than this on one page are a chart or a puzzle. */
@@ -28,6 +26,7 @@ function mergeDropCap(runs: Run[], initial: Run): Run[] {
     return runs;
   }
   const second = others.find(run => run.baseline > first.baseline + first.fontSize / 2);
+  // A first line that starts right of the second one starts with a space: "A man".
   const hasSpace = second !== undefined && first.left - second.left > MIN_SPACE_EM * first.fontSize;
   const isWord = hasSpace || PRONOUN_AND_VERB.test(initial.text + first.text);
   const text = initial.text + (isWord ? ' ' : '') + first.text;

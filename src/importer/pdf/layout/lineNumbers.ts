@@ -1,6 +1,6 @@
 import {groupConsecutive} from './collections';
 import {overlapsHorizontally, type Segment} from './model';
-import {isProse} from './textPatterns';
+import {hasWord, isProse} from './textPatterns';
 
 const INTEGER = /^\d{1,5}$/;
 const MIN_NUMBER_COUNT = 4;
@@ -38,7 +38,13 @@ function isLineNumbering(strip: Segment[], otherSegments: Segment[]): boolean {
     step > 1 && last.baseline - first.baseline >= step * regularCount * last.fontSize;
   // A table's row numbers have the size of its other cells, which are no running text.
   const isSmall = neighbors.every(({fontSize}) => last.fontSize <= MAX_SMALL_SIZE_RATIO * fontSize);
-  return neighbors.length > 0 && (isSparse || (step === 1 && (isSmall || isProse(neighbors))));
+  // A court document numbers its blank lines too.
+  const hasBlankLines =
+    neighbors.length < numbers.length && neighbors.some(({text}) => hasWord(text));
+  return (
+    neighbors.length > 0 &&
+    (isSparse || (step === 1 && (isSmall || hasBlankLines || isProse(neighbors))))
+  );
 }
 
 export function removeLineNumbers(segments: Segment[]): Segment[] {

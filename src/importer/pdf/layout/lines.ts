@@ -1,33 +1,30 @@
 import {groupConsecutive} from './collections';
-import {isSmallerThan, type Line, type Segment} from './model';
+import {endsAtSameEdge, followsOnLine, isSmallerThan, type Line, type Segment} from './model';
 import {startsWithNoteLabel} from './noteMarkers';
-import {followsOnLine} from './segments';
-import {hasLetter, startsWithListMarker} from './textPatterns';
+import {
+  CELL_SEPARATOR,
+  continuesSentence,
+  hasLetter,
+  isItemLabel,
+  startsWithListMarker,
+} from './textPatterns';
 
 const MIN_CELL_GAP_EM = 1.4;
 /** Justification stretches all spaces of a line alike. */
 const MAX_JUSTIFIED_GAP_RATIO = 1.1;
 const MAX_JUSTIFIED_GAP_EM = 5;
+const MAX_INDENT_EM = 3;
 const MIN_MAIN_LINE_WIDTH_EM = 18;
 const MAX_MARKER_LENGTH = 3;
-export const CELL_SEPARATOR = ' · ';
 const LEADER_SEPARATOR = ' … ';
 
-/** A list marker or a section number, which a tab may separate from its text. */
-const LABEL = /^(?:[^A-Za-z\d]|\(?[\dA-Za-z]{1,4}[.)]|\[\w+\]|[\dA-Z]{1,2}(?:\.\d+)+\.?|\d{1,2})$/;
 const DOT_LEADER = / ?(?:[.·…_] ?){4,}(?=(?:[\divxlc]+[,.–-]? ?)+$)/;
 const PAGE_REFERENCE_END = /[\divxlc]$/;
-/** Justified CJK text has a gap after every character, which pdf.js reports as a space. */
+/** Justified or recognized CJK text may have a space after every character. */
 const SPACED_CJK = /(?:[\u3001-\u9fff\uff01-\uff5e] ){3,}(?=[\u3001-\u9fff\uff01-\uff5e])/g;
-const SPACED_CAPITALS = /^(?:[A-ZÀ-Þ] ){4,}[A-ZÀ-Þ]$/;
-const SPACES = / /g;
 
-function removeSpaces(text: string): string {
-  return text.replace(SPACES, '');
-}
-
-function removeLetterSpacing(text: string): string {
-  return SPACED_CAPITALS.test(text) ? removeSpaces(text) : text.replace(SPACED_CJK, removeSpaces);
+function removeCjkSpaces(text: string): string {
+  return text.replace(SPACED_CJK, spacedText => spacedText.split(' ').join(''));
 }
 
 function isJustified(segments: Segment[], gapsEm: number[]): boolean {
@@ -46,7 +43,7 @@ function isTableRow(segments: Segment[]): boolean {
     .slice(1)
     .map((segment, index) => (segment.left - segments[index]!.right) / segment.fontSize);
   const isLabelledText =
-    segments.length === 2 && LABEL.test(segments[0]!.text) && hasLetter(segments[1]!.text);
+    segments.length === 2 && isItemLabel(segments[0]!.text) && hasLetter(segments[1]!.text);
   return (
     gapsEm.some(gapEm => gapEm >= MIN_CELL_GAP_EM) &&
     !isLabelledText &&
@@ -59,7 +56,7 @@ function createLine(segments: Segment[]): Line {
   const mainSegment = segments.reduce((longest, segment) =>
     segment.text.length > longest.text.length ? segment : longest,
   );
-  const texts = segments.map(segment => removeLetterSpacing(segment.text));
+  const texts = segments.map(segment => removeCjkSpaces(segment.text));
   const text = texts.join(' ');
   const isMonospace = segments.every(segment => segment.isMonospace);
   const hasLeader = PAGE_REFERENCE_END.test(text) && DOT_LEADER.test(text);
@@ -74,7 +71,7 @@ function createLine(segments: Segment[]): Line {
     isBold:
       segments.every(segment => segment.isBold || !hasLetter(segment.text)) && mainSegment.isBold,
     isMonospace,
-    isTabular: hasLeader || isRow,
+    isTabular: hasLeader || isRow || mainSegment.isTableRow === true,
     lastCellLeft: lastSegment.left,
     isNote: startsWithNoteLabel(segments[0]!),
   };
@@ -97,7 +94,27 @@ function continuesLine(previous: Segment, segment: Segment): boolean {
   );
 }
 
+/** True if `line` is a loosely justified line of the sentence around it, and no table row. */
+function isLooseLine(line: Line, above: Line | undefined, below: Line | undefined): boolean {
+  const isSameParagraph = (upper?: Line, lower?: Line) =>
+    upper !== undefined &&
+    lower !== undefined &&
+    upper.isTabular !== lower.isTabular &&
+    Math.abs(upper.left - lower.left) <= MAX_INDENT_EM * line.fontSize &&
+    continuesSentence(upper.text, lower.text);
+  return (
+    [above, below].some(other => other && !other.isTabular && endsAtSameEdge(line, other)) &&
+    (isSameParagraph(above, line) || isSameParagraph(line, below))
+  );
+}
+
 /** Joins segments that are drawn one after the other on one baseline. */
 export function buildLines(segments: Segment[]): Line[] {
-  return groupConsecutive(segments, continuesLine).map(createLine);
+  return groupConsecutive(segments, continuesLine)
+    .map(createLine)
+    .map((line, index, lines) =>
+      line.isTabular && isLooseLine(line, lines[index - 1], lines[index + 1])
+        ? {...line, text: line.text.split(CELL_SEPARATOR).join(' '), isTabular: false}
+        : line,
+    );
 }

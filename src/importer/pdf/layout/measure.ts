@@ -1,18 +1,13 @@
 import {isWideChar} from '../../shared/characters';
-import {overlapsHorizontally, type Line, type TextBox} from './model';
+import {endsAtSameEdge, overlapsHorizontally, type PositionedText, type TextBox} from './model';
 import {continuesSentence} from './textPatterns';
 
 /** The width of a word is estimated from its length, and a ragged edge from the longest line. */
 const WORD_WIDTH_SLACK_EM = 2;
 /** A CJK line may end early to keep punctuation off the start of the next. */
 const CJK_WORD_LENGTH = 2;
-const EDGE_TOLERANCE_EM = 0.1;
 const MIN_JUSTIFIED_LINE_COUNT = 3;
 const MIN_WRAPPED_WIDTH_EM = 8;
-
-function endsAtSameEdge(first: Line, second: Line): boolean {
-  return Math.abs(first.right - second.right) <= EDGE_TOLERANCE_EM * first.fontSize;
-}
 
 /** Returns the right edge at which the lines of `box` wrap, or undefined if they do not show it. */
 function findOwnWrapEdge({lines, right}: TextBox): number | undefined {
@@ -55,7 +50,7 @@ export function findWrapEdges(boxes: TextBox[], pageEdge: number): number[] {
   );
 }
 
-function measureFirstWord({text, left, right}: Line): number {
+function measureFirstWord({text, left, right}: PositionedText): number {
   const spaceIndex = text.indexOf(' ');
   const wordLength = spaceIndex < 0 ? text.length : spaceIndex;
   const charCount = isWideChar(text.charAt(0)) ? CJK_WORD_LENGTH : wordLength;
@@ -63,6 +58,10 @@ function measureFirstWord({text, left, right}: Line): number {
 }
 
 /** True if `line` ends because the first word of `nextLine` would pass `wrapEdge`. */
-export function isFullLine(line: Line, nextLine: Line, wrapEdge: number): boolean {
+export function isFullLine(
+  line: PositionedText,
+  nextLine: PositionedText,
+  wrapEdge: number,
+): boolean {
   return line.right + measureFirstWord(nextLine) + WORD_WIDTH_SLACK_EM * line.fontSize > wrapEdge;
 }

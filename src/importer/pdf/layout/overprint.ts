@@ -46,8 +46,8 @@ function getCombiningAccent(char: string): string | undefined {
 }
 
 /**
- * Joins `text` and `nextText`, whose start is drawn over the end of `text`. TeX draws an accent and
- * its letter this way, and simulated bold draws a letter or a word twice.
+ * Joins `text` and `nextText`, whose start is drawn over the end of `text`. TeX draws an accent over
+ * its letter and © over a c, and simulated bold draws a letter or a word twice.
  */
 export function joinOverprinted(text: string, nextText: string): string {
   const leadingAccent = getCombiningAccent(text.slice(-1));
@@ -58,6 +58,9 @@ export function joinOverprinted(text: string, nextText: string): string {
   const trailingAccent = getCombiningAccent(nextText.charAt(0));
   if (trailingAccent) {
     return text + trailingAccent + nextText.slice(1);
+  }
+  if (text.endsWith('c') && nextText.startsWith('©')) {
+    return text.slice(0, -1) + nextText;
   }
   let repeatedLength = Math.min(text.length, nextText.length);
   while (!text.endsWith(nextText.slice(0, repeatedLength))) {

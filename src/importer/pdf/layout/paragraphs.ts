@@ -5,8 +5,10 @@ import {hasSameFontSize, type BodyStyle, type Line, type Paragraph, type TextBox
 import {
   continuesSentence,
   endsSentence,
+  isCapitalizedTitle,
   isCaption,
   isPlainWords,
+  isUpperCase,
   startsWithBullet,
   startsWithListMarker,
 } from './textPatterns';
@@ -21,10 +23,19 @@ const MIN_WRAPPED_SHARE = 0.72;
 const MIN_WRAPPED_CHAR_COUNT = 45;
 /** A sentence that ends this close to the edge, at the foot of a column, may not end its paragraph. */
 const MAX_EDGE_DISTANCE_EM = 1.5;
+const MAX_WORD_WIDTH_EM = 6;
 const MIN_DISPLAY_SIZE_RATIO = 1.15;
 const MAX_DISPLAY_LINE_SPACING = 1.6;
 const SECTION_NUMBER = /^\d+(?:\.\d+)*\.? /;
+const EQUATION_NUMBER = /^\(\d+(?:\.\d+)?[a-z]?\)$/;
 const HYPHENATED_END = /[^\s-]-$/;
+
+/** The text of one page that runs in one direction. */
+export interface TextArea {
+  pageNumber: number;
+  width: number;
+  isSideways: boolean;
+}
 
 interface BoxContext {
   box: TextBox;
@@ -42,6 +53,10 @@ function isIndented(line: Line, reference: {left: number}): boolean {
 
 function isCode(line: Line, body: BodyStyle): boolean {
   return line.isMonospace && !body.isMonospace && !isPlainWords(line.text);
+}
+
+function isEquationNumber(lines: Line[]): boolean {
+  return lines.length === 1 && EQUATION_NUMBER.test(lines[0]!.text);
 }
 
 function isNearlyFull(line: Line, {box, wrapEdge}: BoxContext): boolean {
@@ -73,6 +88,15 @@ function continuesTitle(line: Line, nextLine: Line, body: BodyStyle): boolean {
     getSpacing(line, nextLine) <= MAX_DISPLAY_LINE_SPACING &&
     !SECTION_NUMBER.test(nextLine.text) &&
     !endsSentence(line.text)
+  );
+}
+
+/** True if `lines` are a title at the size of the body, which may happen to fill its last line. */
+function endsTitle(lines: Line[], nextLine: Line, hasGap: boolean): boolean {
+  return (
+    (hasGap && SECTION_NUMBER.test(lines.at(-1)!.text)) ||
+    (!nextLine.isBold && lines.every(line => line.isBold)) ||
+    (lines.every(line => isUpperCase(line.text)) && !isUpperCase(nextLine.text))
   );
 }
 
@@ -119,14 +143,19 @@ function startsListItem(lines: Line[], nextLine: Line, isInsideSentence: boolean
 function continuesParagraph(lines: Line[], nextLine: Line, context: BoxContext): boolean {
   const {body, wrapEdge} = context;
   const line = lines[lines.length - 1]!;
+  const gapEm = measureGap(lines, nextLine, body);
+  const hasGap = gapEm > MIN_PARAGRAPH_GAP_EM;
+  const isBrokenWord = HYPHENATED_END.test(line.text);
+  if (isBrokenWord && !hasGap && startsLowerCase(nextLine.text)) {
+    return true;
+  }
   if (
     (lines.length === 1 && isCode(line, body) && isCode(nextLine, body)) ||
-    startsNewElement(line, nextLine)
+    startsNewElement(line, nextLine) ||
+    (isEquationNumber(lines) && isIndented(line, nextLine))
   ) {
     return false;
   }
-  const gapEm = measureGap(lines, nextLine, body);
-  const hasGap = gapEm > MIN_PARAGRAPH_GAP_EM;
   if (line.isTabular) {
     return !hasGap && continuesLastCell(line, nextLine);
   }
@@ -137,7 +166,7 @@ function continuesParagraph(lines: Line[], nextLine: Line, context: BoxContext):
   }
   if (isOpen && startsLowerCase(nextLine.text)) {
     // An inline formula can push two lines of one sentence apart.
-    const isWrapped = isNearlyFull(line, context) || HYPHENATED_END.test(line.text);
+    const isWrapped = isNearlyFull(line, context) || isBrokenWord;
     // Hard-wrapped text on a narrower page leaves the last word of each line on a line of its own.
     const isOverflow = lines.length > 1 && !line.text.includes(' ');
     const isLong = isFull || isOverflow || line.text.length >= MIN_WRAPPED_CHAR_COUNT;
@@ -147,7 +176,7 @@ function continuesParagraph(lines: Line[], nextLine: Line, context: BoxContext):
     return true;
   }
   if (isOpen && isFull) {
-    return gapEm <= MAX_SCRIPT_GAP_EM;
+    return gapEm <= MAX_SCRIPT_GAP_EM && (isBrokenWord || !endsTitle(lines, nextLine, hasGap));
   }
   return (
     !hasGap &&
@@ -163,17 +192,26 @@ function hasOpenStart(lines: Line[], box: TextBox): boolean {
   return startsLowerCase(firstLine.text) || !isIndented(firstLine, secondLine ?? box);
 }
 
-function hasOpenEnd(line: Line, context: BoxContext): boolean {
-  if (line.isTabular || isCode(line, context.body)) {
+function hasOpenEnd(lines: Line[], context: BoxContext): boolean {
+  const line = lines.at(-1)!;
+  const isTitle =
+    isCapitalizedTitle(line.text) ||
+    (lines.length === 1 && line.fontSize >= MIN_DISPLAY_SIZE_RATIO * context.body.fontSize);
+  if (isTitle || line.isTabular || isCode(line, context.body) || isEquationNumber(lines)) {
     return false;
   }
-
-  return endsSentence(line.text)
-    ? context.wrapEdge - line.right < MAX_EDGE_DISTANCE_EM * line.fontSize
-    : isNearlyFull(line, context) || HYPHENATED_END.test(line.text);
+  const edgeDistanceEm = (context.wrapEdge - line.right) / line.fontSize;
+  if (!endsSentence(line.text)) {
+    const isNearEdge = lines.length > 1 && edgeDistanceEm < MAX_WORD_WIDTH_EM;
+    return isNearlyFull(line, context) || isNearEdge || HYPHENATED_END.test(line.text);
+  }
+  // Where paragraphs are indented, the next column shows whether it starts a new one.
+  return lines.length > 1 && isIndented(lines[0]!, lines[1]!)
+    ? isNearlyFull(line, context)
+    : edgeDistanceEm < MAX_EDGE_DISTANCE_EM;
 }
 
-function splitBox(context: BoxContext, pageNumber: number): Paragraph[] {
+function splitBox(context: BoxContext, {pageNumber, isSideways}: TextArea): Paragraph[] {
   const groups = groupConsecutive(context.box.lines, (_previous, line, lines) =>
     continuesParagraph(lines, line, context),
   );
@@ -189,21 +227,16 @@ function splitBox(context: BoxContext, pageNumber: number): Paragraph[] {
       lines,
       pageNumber,
       lastPageNumber: pageNumber,
+      isSideways,
       hasOpenStart: followsBoundary && hasOpenStart(lines, context.box),
-      hasOpenEnd: isBoundary(lastLine, groups[index + 1]?.[0]) && hasOpenEnd(lastLine, context),
+      hasOpenEnd: isBoundary(lastLine, groups[index + 1]?.[0]) && hasOpenEnd(lines, context),
     };
   });
 }
 
 /** Splits the boxes of one page into paragraphs. */
-export function buildParagraphs(
-  boxes: TextBox[],
-  page: {pageNumber: number; width: number},
-  body: BodyStyle,
-): Paragraph[] {
+export function buildParagraphs(boxes: TextBox[], area: TextArea, body: BodyStyle): Paragraph[] {
   const leftMargin = boxes.reduce((left, box) => Math.min(left, box.left), Infinity);
-  const wrapEdges = findWrapEdges(boxes, page.width - leftMargin);
-  return boxes.flatMap((box, index) =>
-    splitBox({box, wrapEdge: wrapEdges[index]!, body}, page.pageNumber),
-  );
+  const wrapEdges = findWrapEdges(boxes, area.width - leftMargin);
+  return boxes.flatMap((box, index) => splitBox({box, wrapEdge: wrapEdges[index]!, body}, area));
 }

@@ -10,6 +10,9 @@ import {
 /** The space that ends a box, beyond the distance between two lines of the body. */
 const MAX_EXTRA_GAP_EM = 1.3;
 const MAX_INDENT_EM = 3;
+/** A line that starts this far left of the one above, after a gap, spans several columns. */
+const MIN_SPANNING_OUTDENT_EM = 12;
+const MIN_SPANNING_GAP_EM = 0.3;
 const ASCENT_EM = 0.7;
 /** Ordering is quadratic. A page with more boxes, such as a map, keeps its drawing order. */
 const MAX_ORDERED_BOX_COUNT = 120;
@@ -34,7 +37,11 @@ export function buildBoxes(lines: Line[], body: BodyStyle): TextBox[] {
       left: line.left - MAX_INDENT_EM * line.fontSize,
       right: line.right + MAX_INDENT_EM * line.fontSize,
     };
+    const spansColumns =
+      previous.left - line.left >= MIN_SPANNING_OUTDENT_EM * line.fontSize &&
+      distance >= (body.lineSpacing + MIN_SPANNING_GAP_EM) * line.fontSize;
     return (
+      !spansColumns &&
       distance > 0 &&
       distance <= maxDistanceEm * Math.min(previous.fontSize, line.fontSize) &&
       overlapsHorizontally(previous, hasSameFontSize(previous, line) ? reach : line)

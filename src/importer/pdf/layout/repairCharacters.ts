@@ -1,7 +1,7 @@
 /* eslint-disable no-control-regex -- TeX fonts without a Unicode map yield control characters. */
 
 const SUSPECT_CHAR =
-  /[\0-\x08\x0e-\x1f\xad\u2010\u2011\u2e81-\u2fdf\ufb00-\ufdff\ufe10-\ufe19\ufe31-\ufe48\ufe70-\ufefc]/g;
+  /[\0-\x08\x0e-\x1f\xad\xb5\u2010\u2011\u2e81-\u2fdf\ufb00-\ufdff\ufe10-\ufe19\ufe31-\ufe48\ufe70-\ufefc]/g;
 
 /** The ligature slots of TeX's T1 encoding, from code 0x1b. */
 const TEX_LIGATURES = ['ff', 'fi', 'fl', 'ffi', 'ffl'];

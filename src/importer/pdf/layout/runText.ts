@@ -1,6 +1,6 @@
 import {formatSubscript, formatSuperscript} from '../../shared/superscript';
 import {groupConsecutive} from './collections';
-import type {PositionedText, Run} from './model';
+import {MIN_SPACE_EM, type PositionedText, type Run} from './model';
 import {joinOverprinted, overprintsRun} from './overprint';
 import {
   hasRightToLeftText,
@@ -9,7 +9,6 @@ import {
   toLogicalOrder,
 } from './writingDirection';
 
-const MIN_SPACE_EM = 0.15;
 /** Wider than the italic correction between a variable and its exponent. */
 const MIN_SPACE_BEFORE_SCRIPT_EM = 0.22;
 const MAX_SCRIPT_SIZE_RATIO = 0.9;

@@ -75,7 +75,12 @@ function findMarginRows(page: Page<Segment>, body: BodyStyle): MarginRow[] {
     segment => segment.baseline > page.height - margin || PAGE_NUMBER.test(segment.text),
     body,
   );
-  return [...topRows, ...bottomRows].flatMap(segments => {
+  // A number directly below the text is dropped only if other pages continue it.
+  const closeRows = rows
+    .slice(topRows.length, rows.length - bottomRows.length)
+    .slice(-1)
+    .filter(row => row.length === 1 && PAGE_NUMBER.test(row[0]!.text));
+  return [...topRows, ...bottomRows, ...closeRows].flatMap(segments => {
     const {baseline} = segments[0]!;
     const sizeRatio = Math.max(...segments.map(({fontSize}) => fontSize)) / body.fontSize;
     const row = {
@@ -86,7 +91,7 @@ function findMarginRows(page: Page<Segment>, body: BodyStyle): MarginRow[] {
       numberingOffsets: segments
         .flatMap(({text}) => text.match(OUTER_NUMBERS) ?? [])
         .map(number => Number(number) - page.pageNumber),
-      isOutermost: segments === rows[0] || segments === rows.at(-1),
+      isOutermost: segments === topRows[0] || segments === bottomRows[0],
       isLargerThanBody: sizeRatio > MAX_VARYING_SIZE_RATIO,
       hasBody: topRows.length + bottomRows.length < rows.length,
     };
@@ -124,8 +129,8 @@ function selectRunningRows(rows: MarginRow[], pageCount: number): MarginRow[] {
   });
 }
 
-/** Returns the segments of `pages` that are running headers, footers, page numbers or stamps. */
-export function findRunningHeaders(pages: Page<Segment>[], body: BodyStyle): Set<Segment> {
+/** Returns the segments of `pages` that are running headers, footers or page numbers. */
+export function findRunningHeaders(pages: Page<Segment>[], body: BodyStyle): Segment[] {
   const rows = pages
     .flatMap(page => findMarginRows(page, body))
     .sort((first, second) => first.offset - second.offset);
@@ -133,11 +138,5 @@ export function findRunningHeaders(pages: Page<Segment>[], body: BodyStyle): Set
     rows,
     (_previous, row, group) => row.offset - group[0]!.offset <= MAX_BASELINE_DRIFT,
   ).flatMap(group => selectRunningRows(group, pages.length));
-  const sidewaysGroups = groupBy(
-    pages.flatMap(page => page.sidewaysContent.flat()),
-    segment => `${Math.round(segment.baseline)} ${segment.text}`,
-  );
-  const minStampCount = Math.max(2, MIN_REPEATED_PAGE_SHARE * pages.length);
-  const stamps = [...sidewaysGroups.values()].filter(group => group.length >= minStampCount);
-  return new Set([...runningRows.flatMap(row => row.segments), ...stamps.flat()]);
+  return runningRows.flatMap(row => row.segments);
 }

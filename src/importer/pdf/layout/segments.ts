@@ -1,31 +1,20 @@
 import {addCount, findMostFrequent, groupBy, groupConsecutive} from './collections';
 import {mergeDropCaps} from './dropCaps';
-import type {Page, PositionedText, Run, Segment} from './model';
+import {removeLetterSpacing} from './letterSpacing';
+import {followsOnLine, isSmallerThan, type Page, type Run, type Segment} from './model';
 import {removeCopies} from './overprint';
-import {joinRuns} from './runText';
+import {getScript, joinRuns} from './runText';
+import {endsSentence, isUpperCase} from './textPatterns';
 import {isRightToLeft, isStackedVertically, mirrorText, turnStackedRun} from './writingDirection';
 
 /** Wider than an ordinary word space, and narrower than a gutter between columns. */
 const MAX_RUN_GAP_EM = 0.8;
-/** Leaves room for a superscript, a subscript and the parts of an inline fraction. */
-const MAX_BASELINE_SHIFT_EM = 0.65;
-/** Text may start left of the end of the text before it, as a denominator does. */
-const MAX_BACKTRACK_EM = 1;
 const LARGE_OPERATOR = /^[∑∏∐∫∮⋃⋂⋀⋁⨁⨂√]$/;
 const MAX_OPERATOR_SHIFT_EM = 1.8;
 const MAX_LIMIT_RUN_COUNT = 8;
 const MAX_ABUTTING_GAP_EM = 0.5;
 /** Smaller text beside the largest is a script or a small capital, unless there is far more of it. */
 const MIN_MAIN_SIZE_SHARE = 0.25;
-
-/** True if `next` lies on the line of `previous` and does not start before it. */
-export function followsOnLine(previous: PositionedText, next: PositionedText): boolean {
-  const fontSize = Math.max(previous.fontSize, next.fontSize);
-  return (
-    Math.abs(next.baseline - previous.baseline) <= MAX_BASELINE_SHIFT_EM * fontSize &&
-    next.left >= previous.left - MAX_BACKTRACK_EM * fontSize
-  );
-}
 
 /** TeX sets a sum or an integral sign above the baseline, and its limits above and below that. */
 function isOperatorPart(run: Run, group: Run[]): boolean {
@@ -47,11 +36,25 @@ function continuesSegment(previous: Run, run: Run, group: Run[]): boolean {
   );
 }
 
+/** True for the first line of a paragraph that opens with its title in larger type. */
+function hasRunInHeading(firstRun: Run, lastRun: Run): boolean {
+  return (
+    isSmallerThan(lastRun, firstRun) &&
+    getScript(lastRun, firstRun) === 'normal' &&
+    endsSentence(firstRun.text) &&
+    !isUpperCase(lastRun.text)
+  );
+}
+
 /** Returns the run that sets the baseline and the font size of `runs`. */
 function findMainRun(runs: Run[]): Run {
   const firstRun = runs[0]!;
   if (runs.every(run => run.fontSize === firstRun.fontSize)) {
     return runs.reduce((longest, run) => (run.text.length > longest.text.length ? run : longest));
+  }
+  const lastRun = runs.at(-1)!;
+  if (hasRunInHeading(firstRun, lastRun)) {
+    return lastRun;
   }
   const widthBySize = new Map<number, number>();
   runs.forEach(run => addCount(widthBySize, run.fontSize, run.right - run.left));
@@ -107,7 +110,8 @@ function mergeAbuttingSegments(segments: Segment[]): Segment[] {
 }
 
 function buildSegments(runs: Run[]): Segment[] {
-  const runGroups = groupConsecutive(mergeDropCaps(removeCopies(runs)), continuesSegment);
+  const wordRuns = mergeDropCaps(removeLetterSpacing(removeCopies(runs)));
+  const runGroups = groupConsecutive(wordRuns, continuesSegment);
   return mergeAbuttingSegments(runGroups.map(createSegment));
 }
 

@@ -1,9 +1,10 @@
 import type {PDFPageProxy} from 'pdfjs-dist';
-import type {TextItem, TextStyle} from 'pdfjs-dist/types/src/display/api';
 
 import {addCount, findMostFrequent} from '../layout/collections';
 import type {Page, Run} from '../layout/model';
 import {repairCharacters} from '../layout/repairCharacters';
+import {findShapeBullet, type Shape} from '../layout/shapeBullets';
+import type {PatchedTextItem, PdfBox, TextChunk} from './textContent';
 
 /** "BX" and "SX" are TeX's bold series, and "Medi" is the bold of the Nimbus fonts. */
 const BOLD_FONT_NAME = /bold|black|heavy|demi|-medi(?!um)|[-,]bd|(?:CM|SF|EC)(?:SS)?(?:B|SX)|TB$/i;
@@ -20,12 +21,6 @@ const DIRECTIONS = [
   {x: 0, y: -1},
 ];
 const DOWNWARD_QUARTER_TURNS = 3;
-
-interface TextChunk {
-  items: TextItem[];
-  /** `name` is added by patches/pdfjs-dist. */
-  styles: Record<string, TextStyle & {name?: string}>;
-}
 
 interface Font {
   isBold: boolean;
@@ -56,7 +51,7 @@ function createFrame([x0 = 0, y0 = 0, x1 = 0, y1 = 0]: number[], quarterTurns: n
   return {direction, left, top, width, height: Math.max(...vertical) - top, runs: []};
 }
 
-function getQuarterTurns({transform}: TextItem, font: Font): number | undefined {
+function getQuarterTurns({transform}: PatchedTextItem, font: Font): number | undefined {
   const turns = Math.atan2(transform[1], transform[0]) / (Math.PI / 2);
   const quarterTurns = Math.round(turns);
   return Math.abs(turns - quarterTurns) <= MAX_SKEW_QUARTER_TURNS
@@ -65,13 +60,14 @@ function getQuarterTurns({transform}: TextItem, font: Font): number | undefined 
 }
 
 function createRun(
-  item: TextItem,
+  item: PatchedTextItem,
   text: string,
   font: Font,
   frame: Frame,
   followsSpace: boolean,
 ): Run {
-  const {transform} = item;
+  const {transform, str, spaces = []} = item;
+  const hasLeadingSpace = str.startsWith(' ');
   const {x, y} = frame.direction;
   const left = transform[4] * x + transform[5] * y - frame.left;
   return {
@@ -83,7 +79,17 @@ function createRun(
     fontSize: Math.abs(transform[2] * y - transform[3] * x) || item.height || 1,
     isBold: font.isBold,
     isMonospace: font.isMonospace,
-    followsSpace,
+    spaces: hasLeadingSpace ? spaces.slice(1) : spaces,
+    followsSpace: followsSpace || hasLeadingSpace,
+  };
+}
+
+function toShape([left, bottom, right, top]: PdfBox, uprightFrame: Frame): Shape {
+  return {
+    left: left - uprightFrame.left,
+    right: right - uprightFrame.left,
+    top: -top - uprightFrame.top,
+    bottom: -bottom - uprightFrame.top,
   };
 }
 
@@ -106,24 +112,34 @@ export async function readPage(
   const frames = DIRECTIONS.map((_, quarterTurns) => createFrame(page.view, quarterTurns));
   const fonts = new Map<string, Font>();
   const charCountByFrame = new Map<Frame, number>();
+  const uprightFrame = frames[0]!;
   let followsSpace = false;
+  let hasGraphics = false;
 
-  function addItem(item: TextItem): void {
+  function addItem(item: PatchedTextItem): void {
+    hasGraphics ||= item.isGraphic === true;
     const text = repairCharacters(item.str).trim();
     if (text === '') {
-      followsSpace = item.str !== '';
+      followsSpace = item.isDrawnSpace === true;
       return;
     }
     const font = fonts.get(item.fontName) ?? UNKNOWN_FONT;
     const frame = frames[getQuarterTurns(item, font) ?? -1];
     if (frame) {
-      frame.runs.push(createRun(item, text, font, frame, followsSpace || item.str.startsWith(' ')));
+      const run = createRun(item, text, font, frame, followsSpace);
+      const shape = frame === uprightFrame && item.precedingShape;
+      const bullet = shape && findShapeBullet(toShape(shape, frame), run, frame.runs.at(-1));
+      if (bullet) {
+        frame.runs.push(bullet);
+      }
+      frame.runs.push(run);
       addCount(charCountByFrame, frame, item.str.length);
     }
-    followsSpace = false;
+    followsSpace = item.str.endsWith(' ');
   }
 
-  const reader = page.streamTextContent().getReader();
+  // `repairCharacters` covers what pdf.js would normalize.
+  const reader = page.streamTextContent({disableNormalization: true}).getReader();
   try {
     for (let result = await reader.read(); !result.done; result = await reader.read()) {
       const chunk: TextChunk = result.value;
@@ -137,11 +153,12 @@ export async function readPage(
     throw error;
   }
 
-  const mainFrame = findMostFrequent(charCountByFrame) ?? frames[0]!;
+  const mainFrame = findMostFrequent(charCountByFrame) ?? uprightFrame;
   return {
     pageNumber: page.pageNumber,
     width: mainFrame.width,
     height: mainFrame.height,
+    hasGraphics,
     content: mainFrame.runs,
     sidewaysContent: frames
       .filter(frame => frame !== mainFrame && frame.runs.length > 0)

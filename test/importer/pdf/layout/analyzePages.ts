@@ -43,7 +43,18 @@ export function positionRow(cells: string[], baseline: number): TextSpec[] {
 }
 
 function createRun(spec: TextSpec): Run {
-  return {isBold: false, isMonospace: false, ...spec, right: getRight(spec), followsSpace: false};
+  const spaces = spec.text
+    .split(' ')
+    .slice(1)
+    .map(() => ({widthEm: 0.5, isDrawn: true}));
+  return {
+    isBold: false,
+    isMonospace: false,
+    ...spec,
+    right: getRight(spec),
+    spaces,
+    followsSpace: false,
+  };
 }
 
 export async function analyzePages(
@@ -59,7 +70,7 @@ export async function analyzePages(
     const size = {width: PAGE_WIDTH, height: PAGE_HEIGHT};
     const content = specs.map(createRun);
     analyzer.addPage(
-      {...size, pageNumber: index + 1, content, sidewaysContent: []},
+      {...size, pageNumber: index + 1, content, sidewaysContent: [], hasGraphics: false},
       outlineEntries,
     );
   });

@@ -80,3 +80,36 @@ describe('headings', () => {
     expect(await readHeadings(lines, {fontSize: 13})).toEqual([]);
   });
 });
+
+describe('headings in the font of the body', () => {
+  it('finds a numbered title in capitals', async () => {
+    expect(await readHeadings(['II. TIDES'], {})).toEqual([['II. TIDES', 1]]);
+  });
+
+  it('finds a subsection by its number', async () => {
+    expect(await readHeadings(['2.1 Spring tides'], {})).toEqual([['2.1 Spring tides', 2]]);
+  });
+
+  it('finds a lettered subsection below a Roman number', async () => {
+    const headings = await readHeadings(['II. TIDES', '', 'A. Spring tides'], {});
+    expect(headings[1]).toEqual(['A. Spring tides', 2]);
+  });
+
+  it('takes an initial for no subsection letter', async () => {
+    expect(await readHeadings(['A. Marsh'], {})).toEqual([]);
+  });
+});
+
+describe('a title that fills its line', () => {
+  const title = 'How The Tides Change Over The Course Of One Day';
+
+  it('ends where bold type ends', async () => {
+    expect(await readHeadings([title], {isBold: true, baseline: 388})).toEqual([[title, 4]]);
+  });
+
+  it('is not continued by a title on the next page', async () => {
+    const page = [...stackLines([title], {fontSize: 12}), ...body];
+    const blocks = await analyzePages([page, stackLines([title], {fontSize: 12})]);
+    expect(blocks[0]?.text).toBe(title);
+  });
+});

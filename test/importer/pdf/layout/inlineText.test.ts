@@ -77,6 +77,10 @@ describe('overprinting', () => {
     expect(await readTexts(page)).toEqual(['Oar']);
   });
 
+  it('reads a copyright sign that is drawn over a c', async () => {
+    expect(await readTexts([positionText('c'), positionText('©', {left: 49})])).toEqual(['©']);
+  });
+
   it('combines an accent with the letter under it', async () => {
     const page = [positionText('na¨'), positionText('ıve', {left: 60})];
     expect(await readTexts(page)).toEqual(['nai\u0308ve']);

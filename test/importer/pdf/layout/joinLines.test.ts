@@ -41,6 +41,21 @@ describe('a hyphen at the end of a line', () => {
     expect(joinTexts(['second-', 'floor'], ['the second on the floor'])).toBe('second-floor');
   });
 
+  it('is dropped from a reflexive pronoun', () => {
+    expect(joinTexts(['them-', 'selves'], ['the selves of them'])).toBe('themselves');
+  });
+
+  it('stays after a single letter', () => {
+    expect(joinTexts(['k-', 'means'], ['by all means'])).toBe('k-means');
+  });
+
+  it('is dropped at a page break, whose parts are no words', () => {
+    const vocabulary = new Vocabulary();
+    vocabulary.addPage([{text: 'the wind and the wind-'}]);
+    vocabulary.addPage([{text: 'lass'}]);
+    expect(joinLines([{text: 'wind-'}, {text: 'lass'}], vocabulary)).toBe('windlass');
+  });
+
   it('is dropped between two German words', () => {
     expect(joinTexts(['Hafen-', 'stadt'], ['der Hafen der Stadt'])).toBe('Hafenstadt');
   });

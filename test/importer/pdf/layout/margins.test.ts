@@ -87,3 +87,31 @@ describe('line numbers', () => {
     expect(await readTexts(page)).toEqual(rows.map(cells => cells.join(' · ')));
   });
 });
+
+describe('text close to the body', () => {
+  const twoParagraphs = stackLines([...BODY_LINES, ...BODY_LINES], {left: 100});
+
+  it('drops page numbers directly below the last line', async () => {
+    const pages = createPages(index => [positionText(`${index + 96}`, {left: 90, baseline: 248})]);
+    expect(await readTexts(...pages)).toEqual(BODY_TEXTS);
+  });
+
+  it('keeps a number below the last line that no other page continues', async () => {
+    const page = [...stackLines(BODY_LINES), positionText('96', {left: 90, baseline: 248})];
+    expect(await readTexts(page)).toContain('96');
+  });
+
+  it('drops a running title and page numbers in the side margin', async () => {
+    const pages = BODY_TEXTS.map((_, index) => [
+      ...twoParagraphs,
+      ...stackLines(['Harbors', `${index + 61}`], {left: 20, baseline: 230, fontSize: 13}),
+    ]);
+    expect(await readTexts(...pages)).toEqual([...BODY_TEXTS, ...BODY_TEXTS]);
+  });
+
+  it('drops line numbers that count blank lines too', async () => {
+    const numbers = stackLines(['1', '2', '3', '4', '5'], {left: 20});
+    const page = [...numbers, ...stackLines(['Present:', '', '', 'Ada Marsh.'])];
+    expect(await readTexts(page)).toEqual(['Present:', 'Ada Marsh.']);
+  });
+});

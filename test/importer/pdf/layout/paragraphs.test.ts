@@ -167,3 +167,38 @@ describe('tables', () => {
     ]);
   });
 });
+
+describe('the first line of a paragraph', () => {
+  it('may start with a title in larger type', async () => {
+    const page = [
+      positionText('Arrival by sea.', {fontSize: 12}),
+      positionText('It was quiet there when the', {left: 145}),
+      ...stackLines(BODY_LINES.slice(1), {baseline: 212}),
+    ];
+    expect(await readTexts(page)).toHaveLength(1);
+  });
+
+  it('is not the number of the equation above it', async () => {
+    const page = [
+      positionText('(3)', {left: 270, baseline: 188}),
+      ...stackLines(BODY_LINES.slice(1)),
+    ];
+    expect((await readTexts(page))[0]).toBe('(3)');
+  });
+});
+
+describe('a sentence that ends at the foot of a page', () => {
+  it('continues an indented paragraph if the next page has no indent', async () => {
+    const firstPage = stackLines([
+      `  ${FULL_LINES[0]}`,
+      FULL_LINES[0]!,
+      'the few passengers walked up the hill.',
+    ]);
+    expect(await readTexts(firstPage, stackLines(BODY_LINES))).toHaveLength(1);
+  });
+
+  it('ends its paragraph if another speaker follows', async () => {
+    const speech = stackLines([`“${FULL_LINES[0]}`, `${FULL_LINES[1]}”`]);
+    expect(await readTexts(speech, speech)).toHaveLength(2);
+  });
+});

@@ -132,3 +132,29 @@ describe('writing direction', () => {
     expect(await readTexts(page)).toEqual(['港には朝早くから船が来ていた。']);
   });
 });
+
+describe('text that spans the columns', () => {
+  it('follows both columns if it is drawn right after the second', async () => {
+    const caption = 'Table 1: The times at which the ferry left the harbor in each month.';
+    const page = [
+      ...stackLines(COLUMNS[1]!),
+      ...stackLines(COLUMNS[2]!, {left: 200, baseline: 199}),
+      positionText(caption, {baseline: 254, fontSize: 9}),
+    ];
+    expect(await readTexts(page)).toEqual([[...COLUMNS[1]!, ...COLUMNS[2]!].join(' '), caption]);
+  });
+});
+
+describe('a sentence that a figure interrupts', () => {
+  it('continues with a capital after the labels and the caption', async () => {
+    const nextPage = [
+      positionText('The inner harbor', {baseline: 250}),
+      positionText('Figure 1: A map.', {baseline: 300}),
+      ...stackLines(['Icelandic inn that had stood there for longer than', 'a century.'], {
+        baseline: 400,
+      }),
+    ];
+    const [text] = await readTexts(stackLines(BODY_LINES.slice(0, 2), {baseline: 500}), nextPage);
+    expect(text).toContain('toward an Icelandic inn');
+  });
+});
