@@ -11,7 +11,8 @@ import {getPositionAtWord} from '../domain/readerPosition';
 import {useReader, useReaderSession} from '../hooks/ReaderContext';
 import type {ReadingLayout} from '../hooks/useReadingLayout';
 
-const TOOLBAR_CLEARANCE = 136;
+/** Clears the toolbar and the controls that float above it. */
+const TOOLBAR_CLEARANCE = 176;
 
 interface ClosingMarkProps {
   lastBlock: DocumentBlock;

@@ -14,8 +14,8 @@ import {useFormatProgress, usePosition} from '../hooks/ReaderContext';
 import {createSheetStyles} from '../styles/sheetStyles';
 
 const MAX_INDENT_COUNT = 3;
-/** Rows shown above the current chapter. */
-const LEADING_ROW_COUNT = 2;
+/** Where the current chapter opens, from 0 (top of the list) to 1 (bottom). */
+const CURRENT_ROW_POSITION = 0.3;
 
 interface HeadingListProps {
   headings: OutlineHeading[];
@@ -78,7 +78,7 @@ export function HeadingList({headings, onSelect}: HeadingListProps) {
       renderItem={renderHeading}
       recycleItems={false}
       estimatedItemSize={typography.body.lineHeight + 2 * spacing.md}
-      initialScrollIndex={Math.max(0, currentIndex - LEADING_ROW_COUNT)}
+      initialScrollIndex={{index: Math.max(0, currentIndex), viewPosition: CURRENT_ROW_POSITION}}
       style={layoutStyles.fill}
     />
   );

@@ -4,7 +4,7 @@ import {estimatePositionInRow, type RowMetrics} from './lineGeometry';
 import {getBlockStart, getPositionAtWord, type ReaderPosition} from './readerPosition';
 
 /** The document counts as read this close to the end, where the closing mark is in view. */
-const END_DISTANCE = 48;
+const END_DISTANCE = 72;
 
 export type ListState = ReturnType<LegendListRef['getState']>;
 

@@ -63,11 +63,17 @@ export function useListAlignment(layout: ReadingLayout) {
   const [measuredRequest, setMeasuredRequest] = useState(opening?.request);
   const [alignedRequest, setAlignedRequest] = useState<typeof request>();
 
-  function finishAlignment(finishedRequest: typeof request, viewOffset: number): void {
-    if (finishedRequest === latestRequest.current) {
-      setAlignedRequest(finishedRequest);
+  function finishAlignment(viewOffset: number): void {
+    if (request === latestRequest.current) {
+      setAlignedRequest(request);
       resumeTracking(getBlockKey(block), layout.readingLineTop - viewOffset);
     }
+  }
+
+  function scrollToBlock(viewOffset: number): void {
+    void listRef.current
+      ?.scrollToKey({key: getBlockKey(block), viewOffset, animated: false})
+      .then(() => finishAlignment(viewOffset));
   }
 
   function alignToProbe({nativeEvent}: LayoutChangeEvent): void {
@@ -76,9 +82,20 @@ export function useListAlignment(layout: ReadingLayout) {
     const scrollTarget = getScrollTarget(getLastLineIndex(height, layout.rows[block.kind]));
     setMeasuredRequest(request);
     setOpening(current => current ?? {request, scrollTarget});
-    void listRef.current
-      ?.scrollToKey({key: getBlockKey(block), viewOffset: scrollTarget.viewOffset, animated: false})
-      .then(() => finishAlignment(request, scrollTarget.viewOffset));
+    scrollToBlock(scrollTarget.viewOffset);
+  }
+
+  function finishOpening(): void {
+    const list = listRef.current?.getState();
+    if (!list || opening?.request !== request) {
+      return;
+    }
+    // Near the end, the initial scroll stops at a content size that was still an estimate.
+    if (list.distanceFromEnd < list.scrollLength) {
+      scrollToBlock(opening.scrollTarget.viewOffset);
+    } else {
+      finishAlignment(opening.scrollTarget.viewOffset);
+    }
   }
 
   function detectResize({nativeEvent}: LayoutChangeEvent): void {
@@ -99,7 +116,6 @@ export function useListAlignment(layout: ReadingLayout) {
     alignToProbe,
     detectResize,
     trackScroll,
-    finishOpening: () =>
-      opening && finishAlignment(opening.request, opening.scrollTarget.viewOffset),
+    finishOpening,
   };
 }
