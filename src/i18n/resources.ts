@@ -1,10 +1,6 @@
 import ca from './locales/ca.json';
 import de from './locales/de.json';
 import en from './locales/en.json';
-import enBilling from './locales/en.billing.json';
-import enExport from './locales/en.export.json';
-import enReader from './locales/en.reader.json';
-import enRsvp from './locales/en.rsvp.json';
 import es from './locales/es.json';
 import eu from './locales/eu.json';
 import fr from './locales/fr.json';
@@ -12,7 +8,7 @@ import it from './locales/it.json';
 import zh from './locales/zh.json';
 
 export const resources = {
-  en: {translation: {...en, ...enBilling, ...enExport, ...enReader, ...enRsvp}},
+  en: {translation: en},
   es: {translation: es},
   de: {translation: de},
   zh: {translation: zh},
