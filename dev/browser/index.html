@@ -28,6 +28,11 @@
         outline: 2px solid #c1692f;
         outline-offset: -2px;
       }
+      /* A disabled button would swallow the mouse release that ends a slider's drag. */
+      button:disabled,
+      button:disabled * {
+        pointer-events: none !important;
+      }
       input {
         text-overflow: ellipsis;
       }

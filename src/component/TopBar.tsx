@@ -32,7 +32,7 @@ export function TopBar({title, subtitle, leadingAction = 'back', children}: TopB
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="barSubtitle" color="textSecondary" numberOfLines={1}>
+          <Text variant="barSubtitle" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
             {subtitle}
           </Text>
         )}

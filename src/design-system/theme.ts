@@ -23,6 +23,8 @@ export type TextVariant = keyof Theme['typography'];
 /** Titles grow less than body text, as in the platforms' own text scaling. */
 const MAX_TITLE_SCALE = 1.6;
 const MAX_LARGE_TITLE_SCALE = 1.4;
+/** The Reader's status shares a row with three buttons. */
+const MAX_BAR_SUBTITLE_SCALE = 1.4;
 /** Tab and toolbar labels share one row. */
 const MAX_BAR_LABEL_SCALE = 1.2;
 
@@ -53,7 +55,7 @@ function createTypography(scale: number, documentFontFamily: string) {
     label: createTextStyle(sans, '400', [14, 20], scale),
     caption: createTextStyle(sans, '400', [13, 18], scale),
     captionStrong: createTextStyle(sans, '700', [12, 17], scale),
-    barSubtitle: createTextStyle(sans, '400', [13, 18], titleScale),
+    barSubtitle: createTextStyle(sans, '400', [13, 18], Math.min(scale, MAX_BAR_SUBTITLE_SCALE)),
     barLabel: createTextStyle(sans, '400', [12, 16], Math.min(scale, MAX_BAR_LABEL_SCALE)),
   };
 }

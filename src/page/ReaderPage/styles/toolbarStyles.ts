@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import type {Theme} from '../../../design-system/theme';
 import {MAX_CONTENT_WIDTH, radius, spacing} from '../../../design-system/tokens';
 
-export const createToolbarStyles = ({colors, isDark}: Theme) =>
+export const createToolbarStyles = ({colors}: Theme) =>
   StyleSheet.create({
     overlay: {position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none'},
     bar: {
@@ -45,10 +45,9 @@ export const createToolbarStyles = ({colors, isDark}: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       borderWidth: 1,
-      borderColor: isDark ? colors.outline : colors.divider,
+      borderColor: colors.outline,
       borderRadius: radius.xl,
       backgroundColor: colors.surface,
-      boxShadow: `0 2px 10px ${colors.pressed}`,
     },
     pillButton: {flexShrink: 1, paddingLeft: spacing.md, paddingRight: 0},
     preview: {
