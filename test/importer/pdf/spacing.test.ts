@@ -50,6 +50,10 @@ describe('word spaces', () => {
     expect(await importTexts('[(The har) -120 (bor)] TJ')).toEqual(['The harbor']);
   });
 
+  it('takes a gap for kerning if the drawn spaces are far wider', async () => {
+    expect(await importTexts('7 Tw [(The old har) -200 (bor)] TJ')).toEqual(['The old harbor']);
+  });
+
   it('keeps the space after a raised note reference that the text matrix scales', async () => {
     const operators =
       '(The harbor) Tj .6 0 0 .6 99 504 Tm (1 ) Tj 1 0 0 1 104.5 500 Tm (was quiet.) Tj';

@@ -13,6 +13,11 @@ const MIN_CHAR_COUNT = 5;
 const MIN_LETTER_SHARE = 0.75;
 /** A formula also consists of single characters. */
 const MATH_OPERATOR = /[=+<>\u2190-\u22ff]/;
+const MIN_WIDE_SPACE_EM = 0.75;
+/** A wider space lies between two table cells. */
+const MAX_WIDE_SPACE_EM = 1.6;
+/** Between wide spaces, as in a font for dyslexia, letters may be this much further apart. */
+const KERNING_TOLERANCE_EM = 0.15;
 const TYPED_CAPITALS = /^(?:[A-ZÀ-Þ] ){4,}[A-ZÀ-Þ]$/;
 const SPACES = / /g;
 
@@ -52,6 +57,16 @@ function measureLetterSpacing(line: Run[], followsSpacedLine: boolean): number {
   return medianEm <= MAX_LETTER_SPACING_EM ? medianEm : 0;
 }
 
+/** True if all drawn spaces of `line` are so wide that no other gap of usual width is a space. */
+function hasWideSpaces(line: Run[]): boolean {
+  // pdf.js ends a run at such a space.
+  const drawnSpaces = line.length > 1 ? listSpaces(line).filter(space => space.isDrawn) : [];
+  return (
+    drawnSpaces.length > 0 &&
+    drawnSpaces.every(({widthEm}) => widthEm >= MIN_WIDE_SPACE_EM && widthEm <= MAX_WIDE_SPACE_EM)
+  );
+}
+
 /** Counts the spaces that an author typed between capitals as letter spacing. */
 function inferTypedSpaces(run: Run): Run {
   return TYPED_CAPITALS.test(run.text)
@@ -63,7 +78,7 @@ function removeLetterGaps(run: Run, spacingEm: number): Run {
   const isLetterGap = (space?: Space) =>
     space !== undefined && !space.isDrawn && space.widthEm < spacingEm + MIN_SPACE_EM;
   // pdf.js reorders right-to-left text, but not its list of spaces.
-  if ((spacingEm === 0 && !run.spaces.some(isLetterGap)) || hasRightToLeftText(run)) {
+  if (!run.spaces.some(isLetterGap) || hasRightToLeftText(run)) {
     return run;
   }
   let spaceIndex = 0;
@@ -71,8 +86,12 @@ function removeLetterGaps(run: Run, spacingEm: number): Run {
     ...run,
     text: run.text.replace(SPACES, () => (isLetterGap(run.spaces[spaceIndex++]) ? '' : ' ')),
     spaces: run.spaces.filter(space => !isLetterGap(space)),
-    right: run.right + spacingEm * run.fontSize,
   };
+}
+
+/** Extends `run` over the letter spacing after it, so that the gap does not become a space. */
+function extendRun(run: Run, spacingEm: number): Run {
+  return spacingEm === 0 ? run : {...run, right: run.right + spacingEm * run.fontSize};
 }
 
 /** Removes the spaces that pdf.js infers between the letters of a word. */
@@ -80,6 +99,10 @@ export function removeLetterSpacing(runs: Run[]): Run[] {
   let spacingEm = 0;
   return groupConsecutive(runs.map(inferTypedSpaces), followsOnLine).flatMap(line => {
     spacingEm = measureLetterSpacing(line, spacingEm > 0);
-    return line.map(run => removeLetterGaps(run, spacingEm));
+    const maxSpacingEm = spacingEm + (hasWideSpaces(line) ? KERNING_TOLERANCE_EM : 0);
+    return line.map((run, index) => {
+      const endsWord = line[index + 1]?.followsSpace ?? true;
+      return extendRun(removeLetterGaps(run, maxSpacingEm), endsWord ? spacingEm : maxSpacingEm);
+    });
   });
 }

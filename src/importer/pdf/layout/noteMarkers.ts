@@ -3,9 +3,11 @@ import type {Run, Segment} from './model';
 import {getScript} from './runText';
 import {createSegment} from './segments';
 
-const MARKER = /^(?:\[?\d{1,3}(?:[,–-] ?\d{1,3})*[\])]?|[*∗†‡§¶]{1,3})$/;
+/** Numbers, symbols or both, as after the name of an author. */
+const MARKER = /^(?:\[?\d{1,3}(?:[,–-] ?\d{1,3})*[\])]?(?:,? ?[*∗†‡§¶]{1,3})?|[*∗†‡§¶#$+]{1,3})$/;
 /** An exponent follows a number, a bracket, a variable or a unit, never a word or punctuation. */
-const PROSE_END = /(?:[a-zß-ɏα-ωа-я]{4}|[A-Z][a-z]{2}|[.,;:!?”’"»\u3001-\u9fff\uff01-\uff1f])\)?$/;
+const PROSE_END =
+  /(?:[a-zß-ɏα-ωа-я]{4}|[A-ZÀ-Þ][a-zß-ɏ]{2,3}|[.,;:!?”’"»\u3001-\u9fff\uff01-\uff1f])\)?$/;
 const NOTE_LABEL = /^(\d{1,3}|[*∗†‡§¶]{1,3})(?:[.)]? |$)/;
 /** A note whose label is on the baseline is set smaller than the text that cites it. */
 const MAX_NOTE_SIZE_RATIO = 0.93;

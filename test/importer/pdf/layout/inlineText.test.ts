@@ -7,6 +7,7 @@ describe('raised and lowered text', () => {
     [['It weighs 10', '^3', ' kg.'], 'It weighs 10³ kg.'],
     [['An area of 40 m', '^2', '.'], 'An area of 40 m².'],
     [['They drank H', '_2', 'O.'], 'They drank H₂O.'],
+    [['It binds Na', '^+', '.'], 'It binds Na⁺.'],
     [['On the 1', '^st', ' of May.'], 'On the 1st of May.'],
   ])('keeps the meaning of %j', async (parts, expected) => {
     expect(await readTexts(positionParts(parts))).toEqual([expected]);
@@ -15,6 +16,9 @@ describe('raised and lowered text', () => {
   it.each([
     [['It sank.', '^12', ' Nobody drowned.'], 'It sank. Nobody drowned.'],
     [['As others found', '^3,4', ', it sank.'], 'As others found, it sank.'],
+    [['They left Rome', '^4', ' at once.'], 'They left Rome at once.'],
+    [['Ada Marsh', '^1,*', ' wrote it.'], 'Ada Marsh wrote it.'],
+    [['Ada Marsh', '^+#', ' wrote it.'], 'Ada Marsh wrote it.'],
     [['The captain', '^†', ' swam.'], 'The captain swam.'],
   ])('drops the note reference in %j', async (parts, expected) => {
     expect(await readTexts(positionParts(parts))).toEqual([expected]);
