@@ -59,7 +59,7 @@ export function createDocumentImporter(
     return readFileBytes(files, file, createCheckpoint(getStageOptions(options, 'read')));
   }
 
-  function saveDocument(
+  async function saveDocument(
     {id, title, sourceFormat, originalFileName, sourceHash}: DocumentSource,
     parsedText: ParsedText,
     stagedFile: AppFile | null,
@@ -89,7 +89,12 @@ export function createDocumentImporter(
       revision,
     };
     const checkpoint = createCheckpoint(getStageOptions(options, 'save'));
-    return library.getState().saveRevision({document, parsedText, stagedFile}, checkpoint);
+    await library.getState().saveRevision({document, parsedText, stagedFile}, checkpoint);
+    if (previous === undefined && options.signal?.aborted) {
+      // The abort came during the last write, which cannot be stopped.
+      await library.getState().deleteDocument(id);
+      throw new CancelledError();
+    }
   }
 
   async function importStagedFile(
@@ -112,11 +117,6 @@ export function createDocumentImporter(
     const id = createId();
     const source = {id, title: title ?? '', sourceFormat, originalFileName: name, sourceHash};
     await saveDocument(source, parsedText, stagedFile, options);
-    if (options.signal?.aborted) {
-      // The abort came during the last write, which cannot be stopped.
-      await library.getState().deleteDocument(id);
-      throw new CancelledError();
-    }
     return {documentId: id, isDuplicate: false};
   }
 

@@ -33,6 +33,21 @@ test.each([1, 2, 3, 4])(
   },
 );
 
+test.each([1, 2, 3, 4])(
+  'a cancel during write %d of a shared text leaves no record and no file',
+  async cancelledWrite => {
+    const {importer, device} = await launch();
+    const controller = new AbortController();
+    device.writeCount = 0;
+    device.beforeWrite = async writeNumber => writeNumber === cancelledWrite && controller.abort();
+    const draft = {documentId: 'shared', title: '', body: 'Some words.'};
+    await expect(importer.saveTypedText(draft, {signal: controller.signal})).rejects.toThrow(
+      CancelledError,
+    );
+    expect(getStoredNames(device)).toEqual(['schemaVersion']);
+  },
+);
+
 test('a file over 50 MB is refused before it is copied', async () => {
   const {importer, device} = await launch();
   const file = {...device.createExternalFile('a.txt', 'x'), byteCount: MAX_FILE_BYTE_COUNT + 1};
