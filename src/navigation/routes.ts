@@ -9,7 +9,8 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Import: {request: ImportRequest};
+  /** The screen sets `hasFailed` while it shows an error. */
+  Import: {request: ImportRequest; hasFailed?: boolean};
   /** Without params the Editor starts a new text. */
   Editor: {documentId?: string; recoveredDraft?: Draft} | undefined;
   Reader: {documentId: string};

@@ -6,7 +6,8 @@ import type {StackParamList} from './routes';
 
 /**
  * Opens the Import screen for each shared item, one at a time. The screen is pushed, so an Editor
- * below it keeps its text, and RSVP pauses as it loses focus.
+ * below it keeps its text, and RSVP pauses as it loses focus. An import error stays until the user
+ * dismisses it or shares another item.
  */
 export function useIncomingShares(
   navigationRef: NavigationContainerRefWithCurrent<StackParamList>,
@@ -29,12 +30,20 @@ export function useIncomingShares(
       }
     }
 
+    function dismissImportError(): void {
+      const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+      if (route?.name === 'Import' && route.params.hasFailed) {
+        navigationRef.goBack();
+      }
+    }
+
     const subscriptions = [
       navigationRef.addListener('ready', importNextItem),
       navigationRef.addListener('state', importNextItem),
       library.subscribe(importNextItem),
       incomingShare.subscribe(item => {
         pendingItems.push(item);
+        dismissImportError();
         importNextItem();
       }),
     ];

@@ -49,3 +49,38 @@ test('unsaved editor text is still there after a shared file was read', async ()
   await pressButton('Back');
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('Unsaved');
 });
+
+test('a file that arrives after a failed import replaces the error', async () => {
+  const services = await renderApp();
+  shareFile(services, 'Empty.txt', ' ');
+  await screen.findByText('This file contains no text.');
+  shareFile(services, 'Second.txt');
+  expect(await findReader('Second')).toBeOnTheScreen();
+});
+
+test('a queued file waits until the error of the file before it is dismissed', async () => {
+  const services = await renderApp();
+  shareFile(services, 'Empty.txt', ' ');
+  shareFile(services, 'Second.txt');
+  await screen.findByText('This file contains no text.');
+  await pressButton('Back to Library');
+  expect(await findReader('Second')).toBeOnTheScreen();
+});
+
+test('a file that arrives while the Editor saves is imported too', async () => {
+  const services = await renderApp();
+  await pressButton('Write text');
+  fireEvent.changeText(screen.getByLabelText('Text'), 'Typed');
+  fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+  shareFile(services, 'Shared.txt');
+  await findReader('Shared');
+  expect(Object.keys(await readStoredState(services.device)).sort()).toEqual(['Shared', 'Typed']);
+});
+
+test('Back to Library shows the Library when the file arrived over Settings', async () => {
+  const services = await renderApp();
+  fireEvent.press(screen.getByLabelText('Settings'));
+  shareFile(services, 'Empty.txt', ' ');
+  await pressButton('Back to Library');
+  expect(screen.getByText('No documents yet')).toBeOnTheScreen();
+});

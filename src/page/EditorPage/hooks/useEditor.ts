@@ -1,6 +1,7 @@
 import {
   type NavigationAction,
   StackActions,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
@@ -18,6 +19,7 @@ import {useDraftBackup} from './useDraftBackup';
 export function useEditor(initialDraft: Draft, isRecovered: boolean) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const {importer} = useStores();
   const [draft, setDraft] = useState(initialDraft);
   const [isSaving, setIsSaving] = useState(false);
@@ -39,12 +41,13 @@ export function useEditor(initialDraft: Draft, isRecovered: boolean) {
     }
   });
 
-  // The dispatch waits for the render that lifts usePreventRemove.
+  // The dispatch waits for the render that lifts usePreventRemove. It also waits for focus, since
+  // the action applies to the top screen, and a shared file can cover the Editor during a save.
   useEffect(() => {
-    if (exitAction !== null) {
+    if (exitAction !== null && isFocused) {
       navigation.dispatch(exitAction);
     }
-  }, [exitAction, navigation]);
+  }, [exitAction, isFocused, navigation]);
 
   async function saveDraft(): Promise<void> {
     setOpenDialog(null);

@@ -24,6 +24,10 @@ export function ImportFailureView({failure}: {failure: ImportFailure}) {
     navigation.dispatch(StackActions.replace('Import', {request: {kind: 'file', file}})),
   );
   const isAboveLibrary = navigation.getState()?.routes.at(-2)?.name === 'Tabs';
+  const goBack = () =>
+    navigation.dispatch(
+      isAboveLibrary ? StackActions.popTo('Tabs', {screen: 'Library'}) : StackActions.pop(),
+    );
   return (
     <StatusView
       isError
@@ -34,7 +38,7 @@ export function ImportFailureView({failure}: {failure: ImportFailure}) {
       <Button
         variant="secondary"
         label={t(isAboveLibrary ? 'import.backToLibrary' : 'common.back')}
-        onPress={() => navigation.goBack()}
+        onPress={goBack}
       />
     </StatusView>
   );

@@ -32,12 +32,17 @@ export function useImport(request: ImportRequest) {
     });
   });
 
+  const showFailure = useEffectEvent((error: unknown) => {
+    setFailure(getImportFailure(error));
+    navigation.dispatch(CommonActions.setParams({hasFailed: true}));
+  });
+
   useEffect(() => {
     const controller = new AbortController();
     const {signal} = controller;
     runImport(request, importer, {signal, onProgress: setProgress}).then(
       result => signal.aborted || openReader(result),
-      (error: unknown) => setFailure(getImportFailure(error)),
+      (error: unknown) => signal.aborted || showFailure(error),
     );
     return () => controller.abort();
   }, [importer, request]);
