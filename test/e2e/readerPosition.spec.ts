@@ -88,6 +88,14 @@ test('scrolling to the end gives 100 %', async ({page}) => {
   await expect(getStatus(page)).toHaveText('100% · Finished');
 });
 
+test('a document that fits the screen only after a rotation can be finished', async ({page}) => {
+  await page.setViewportSize({width: 844, height: 390});
+  await openBook(page, createBook({chapterCount: 1, paragraphCount: 1, wordCount: 40}));
+  await page.setViewportSize({width: 390, height: 844});
+  await getButton(page, 'Mark as finished').click();
+  await expect(getStatus(page)).toHaveText('100% · Finished');
+});
+
 test('a jump into the last screen does not finish the document', async ({page}) => {
   await openBook(page, createBook({chapterCount: 4, paragraphCount: 1}));
   await getButton(page, 'Contents').click();

@@ -1,5 +1,5 @@
 import {LegendList} from '@legendapp/list/react-native';
-import {memo, useState} from 'react';
+import {memo, useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles} from '../../../component/styles/layoutStyles';
 import {estimateRowHeight} from '../domain/lineGeometry';
@@ -23,7 +23,7 @@ export const BlockList = memo(function MemoizedBlockList({layout, handlers}: Blo
   const {content, reader} = useReaderSession();
   const blocks = useReader(state => state.blocks);
   const alignment = useListAlignment(layout);
-  const {listRef, initialScroll, probe} = alignment;
+  const {listRef, isAligned, initialScroll, probe} = alignment;
   const [isScrollable, setIsScrollable] = useState(true);
   const [estimatedRowHeight] = useState(() =>
     estimateRowHeight(
@@ -34,6 +34,20 @@ export const BlockList = memo(function MemoizedBlockList({layout, handlers}: Blo
     ),
   );
   const lastBlock = blocks[blocks.length - 1];
+
+  // It never sets true again, because the button that it adds can make the list scrollable.
+  const detectUnscrollableList = useCallback(() => {
+    const list = listRef.current?.getState();
+    if (list && list.contentLength <= list.scrollLength) {
+      setIsScrollable(false);
+    }
+  }, [listRef]);
+
+  useEffect(() => {
+    if (isAligned) {
+      detectUnscrollableList();
+    }
+  }, [detectUnscrollableList, isAligned]);
 
   return (
     <View testID="reader-list" onLayout={alignment.detectResize} style={layoutStyles.fill}>
@@ -61,8 +75,7 @@ export const BlockList = memo(function MemoizedBlockList({layout, handlers}: Blo
           }
           onReady={() => {
             alignment.finishOpening();
-            const list = listRef.current?.getState();
-            setIsScrollable(!list || list.contentLength > list.scrollLength);
+            detectUnscrollableList();
           }}
           onScroll={alignment.trackScroll}
           style={layoutStyles.fill}

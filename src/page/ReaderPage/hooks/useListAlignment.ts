@@ -62,6 +62,7 @@ export function useListAlignment(layout: ReadingLayout) {
   );
   const [measuredRequest, setMeasuredRequest] = useState(opening?.request);
   const [alignedRequest, setAlignedRequest] = useState<typeof request>();
+  const isAligned = alignedRequest === request;
 
   function finishAlignment(viewOffset: number): void {
     if (request === latestRequest.current) {
@@ -109,10 +110,11 @@ export function useListAlignment(layout: ReadingLayout) {
 
   return {
     listRef,
+    isAligned,
     initialScroll: opening?.scrollTarget,
     probe: measuredRequest === request ? null : request,
     /** Unless the target row is mounted, an offset past its estimated size lands in a later row. */
-    pinnedKeys: alignedRequest === request ? [] : [getBlockKey(block)],
+    pinnedKeys: isAligned ? [] : [getBlockKey(block)],
     alignToProbe,
     detectResize,
     trackScroll,
