@@ -15,7 +15,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test that loads pdf.js also waits for Babel to transform it.
+  testTimeout: 240_000,
   projects: [
     {
       ...sharedConfig,
