@@ -15,7 +15,11 @@ module.exports = (env, {mode = 'development'}) => ({
   devtool: mode === 'development' && 'cheap-source-map',
   cache: {
     type: 'filesystem',
-    buildDependencies: {config: [__filename, path.join(__dirname, 'babel.config.js')]},
+    buildDependencies: {
+      config: [__filename, path.join(__dirname, 'babel.config.js')],
+      // webpack otherwise assumes that a package changes only with its version.
+      patches: [path.join(__dirname, 'patches/')],
+    },
   },
   performance: false,
   stats: 'errors-warnings',
