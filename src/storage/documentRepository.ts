@@ -16,8 +16,6 @@ export interface DocumentRevision {
   stagedFile: AppFile | null;
 }
 
-export type DocumentRepository = ReturnType<typeof createDocumentRepository>;
-
 function clampPosition(position: ReadingPosition, text: ParsedText): ReadingPosition {
   const wordIndex = clampWordIndex(position.wordIndex, text.wordCount);
   const blockIndex = findIndexByWord(text.blocks, wordIndex);

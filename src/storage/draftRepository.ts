@@ -9,8 +9,6 @@ import {draftSchema} from './schemas';
 /** Keeps a record under 2 MB even if JSON escapes every character. */
 const PART_CHAR_COUNT = 250_000;
 
-export type DraftRepository = ReturnType<typeof createDraftRepository>;
-
 const getPartKeys = (partCount: number) =>
   Array.from({length: partCount}, (_, partIndex) => getDraftPartKey(partIndex));
 

@@ -4,8 +4,6 @@ import {createSerialQueue} from '../domain/serialQueue';
 import type {KeyValueStorage} from '../service/keyValueStorage';
 import {saveSettings, type Settings} from '../storage/settingsRepository';
 
-export type {Settings};
-
 export interface SettingsState extends Settings {
   /** Applies `changes` at once and saves them in the background. */
   updateSettings(changes: Partial<Settings>): void;

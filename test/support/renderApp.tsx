@@ -2,6 +2,8 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {createTestServices} from './createTestServices';
 
+/** The tab navigator and FlatList update from timers of up to 50 ms after they mount. */
+const MOUNT_TIMER_MS = 60;
 const VIEWPORT = {x: 0, y: 0, width: 390, height: 700};
 
 /** Lets pending promises and zero-delay timers run. Needs real timers. */
@@ -22,7 +24,7 @@ export async function layOutLists() {
 export async function renderApp(services = createTestServices()) {
   render(<App services={services} />);
   await screen.findAllByRole('heading');
-  await flushUpdates();
+  await flushUpdates(MOUNT_TIMER_MS);
   return services;
 }
 
