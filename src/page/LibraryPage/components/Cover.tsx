@@ -1,4 +1,4 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {
@@ -12,7 +12,7 @@ import {getCoverGradient, getCoverInitial} from '../domain/cover';
 
 const ASPECT_RATIO = 1.36;
 
-export function Cover({document, width}: {document: Document; width: number}) {
+function CoverImage({document, width}: {document: Document; width: number}) {
   const gradientId = useId();
   const [topColor, bottomColor] = getCoverGradient(document.id);
   const height = Math.round(width * ASPECT_RATIO);
@@ -48,6 +48,8 @@ export function Cover({document, width}: {document: Document; width: number}) {
     </View>
   );
 }
+
+export const Cover = memo(CoverImage);
 
 const styles = StyleSheet.create({
   cover: {

@@ -1,16 +1,10 @@
 import {memo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {useRowLayout} from '../../../component/hooks/useRowLayout';
-import {IconButton} from '../../../component/IconButton';
 import {useStyles} from '../../../design-system/useTheme';
 import type {Document} from '../../../domain/document';
-import {useDocumentSummary} from '../hooks/useDocumentSummary';
 import type {RowRef} from '../hooks/useOpenRow';
 import {createRowStyles} from '../styles/rowStyles';
-import {Cover} from './Cover';
-import {DocumentDetails} from './DocumentDetails';
+import {RowContent} from './RowContent';
 import {SwipeActions} from './SwipeActions';
 
 export type DocumentAction = 'open' | 'menu' | 'rename' | 'delete';
@@ -24,15 +18,8 @@ interface DocumentRowProps {
   onSwipeStart(row: RowRef): void;
 }
 
-/**
- * Uses React Native's Pressable, because gesture-handler's drops `aria-*` props, and on iOS the
- * accessibility actions too. It can fire at the end of a swipe, so a swiped row ignores it.
- */
 function SwipeableRow({document, isFeatured, nowMs, onAction, onSwipeStart}: DocumentRowProps) {
-  const {t} = useTranslation();
   const styles = useStyles(createRowStyles);
-  const summary = useDocumentSummary(document, nowMs);
-  const {hasIcon: hasCover} = useRowLayout();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
   const canRename = document.status === 'ready';
@@ -47,6 +34,7 @@ function SwipeableRow({document, isFeatured, nowMs, onAction, onSwipeStart}: Doc
     onSwipeStart(swipeable);
   }
 
+  // React Native's Pressable can fire at the end of a swipe.
   function handlePress(action: DocumentAction): void {
     if (!isSwiped.current) {
       runAction(action);
@@ -61,29 +49,14 @@ function SwipeableRow({document, isFeatured, nowMs, onAction, onSwipeStart}: Doc
       onSwipeableClose={() => (isSwiped.current = false)}
       containerStyle={isFeatured ? styles.card : styles.row}
       renderRightActions={() => <SwipeActions canRename={canRename} onSelect={runAction} />}>
-      <View style={isFeatured ? styles.cardContent : styles.rowContent}>
-        <Pressable
-          role="button"
-          aria-label={t('library.rowLabel', summary)}
-          accessibilityActions={[
-            ...(canRename ? [{name: 'rename', label: t('library.rename')}] : []),
-            {name: 'delete', label: t('common.delete')},
-          ]}
-          onAccessibilityAction={event => runAction(event.nativeEvent.actionName as DocumentAction)}
-          onPress={() => handlePress('open')}
-          onLongPress={() => handlePress('menu')}
-          style={({pressed}) => [styles.openButton, pressed && styles.pressed]}>
-          {hasCover && <Cover document={document} width={isFeatured ? 72 : 52} />}
-          <DocumentDetails summary={summary} isFeatured={isFeatured} />
-        </Pressable>
-        <IconButton
-          icon="dots-vertical"
-          iconSize={22}
-          color="textSecondary"
-          label={t('library.moreActions', summary)}
-          onPress={() => handlePress('menu')}
-        />
-      </View>
+      <RowContent
+        document={document}
+        isFeatured={isFeatured}
+        canRename={canRename}
+        nowMs={nowMs}
+        onPress={handlePress}
+        onAccessibilityAction={runAction}
+      />
     </Swipeable>
   );
 }
