@@ -90,15 +90,16 @@ export class TourDriver {
     await this.page.getByRole('dialog').waitFor({state: 'detached'});
   }
 
-  /** Shares a file with the app, as another app would. `content` is a string or bytes. */
+  /** Shares a file with the app, as another app would. `content` is text, bytes or a size. */
   shareFile(name, content) {
     return this.page.evaluate(
-      ([fileName, bytes]) => {
+      ([fileName, value]) => {
+        const part = typeof value === 'number' ? new Uint8Array(value) : value;
         const dataTransfer = new DataTransfer();
-        dataTransfer.items.add(new File([bytes], fileName));
+        dataTransfer.items.add(new File([part], fileName));
         document.dispatchEvent(new DragEvent('drop', {dataTransfer}));
       },
-      [name, typeof content === 'string' ? content : new Uint8Array(content)],
+      [name, typeof content === 'object' ? new Uint8Array(content) : content],
     );
   }
 }

@@ -43,6 +43,9 @@ export function installStorageFaults(page) {
         if (fault.effect === 'fail') {
           throw new Error(`Injected storage failure: method=${method}`);
         }
+        if (fault.effect === 'full') {
+          throw new DOMException('Injected storage failure', 'QuotaExceededError');
+        }
         // Neither this request nor this transaction ever fires an event.
         Object.defineProperty(this, 'transaction', {value: {}, configurable: true});
         return {};
@@ -51,7 +54,7 @@ export function installStorageFaults(page) {
   });
 }
 
-/** `fault` is null, or has a `method` (get, put), a `keys` pattern and an `effect` (fail, stall). */
+/** `fault` is null, or has a `method` (get, put), `keys` and an `effect` (fail, full, stall). */
 export function setStorageFault(page, fault) {
   const json = JSON.stringify(fault && {...fault, keys: fault.keys.source});
   return page.evaluate(value => sessionStorage.setItem('storageFault', value), json);

@@ -1,5 +1,5 @@
-import {MAX_DOCUMENT_CHAR_COUNT} from '../../../../src/domain/document';
-import {buildPdf} from '../../../importer/pdf/buildPdf';
+import {MAX_DOCUMENT_CHAR_COUNT, MAX_FILE_BYTE_COUNT} from '../../../../src/domain/document';
+import {buildPdf, createPdfDocument} from '../../../importer/pdf/buildPdf';
 import {setStorageFault} from '../previewStorage';
 
 const PARAGRAPH = 'The reading room closes at five, an hour before most of us finish work.\n\n';
@@ -43,6 +43,12 @@ export const longTextTour = {
   },
 };
 
+async function buildEncryptedPdf() {
+  const document = await createPdfDocument([[]]);
+  document.encrypt({userPassword: 'secret'});
+  return document.save();
+}
+
 export const importTour = {
   name: 'import',
   async run(app) {
@@ -57,11 +63,20 @@ export const importTour = {
       ['noTextPdf', 'Scanned lecture.pdf', await buildPdf([[]])],
       ['corrupt', 'Half a book.epub', 'Not an archive'],
       ['unsupported', 'Holiday.png', 'Not a document'],
+      ['noText', 'Blank.txt', ' '],
+      ['protected', 'Statement.pdf', await buildEncryptedPdf()],
+      ['tooComplex', 'Nested.rtf', `{\\rtf1${'{'.repeat(100_000)}`],
+      ['tooLarge', 'Atlas.pdf', MAX_FILE_BYTE_COUNT + 1],
     ]) {
       await app.shareFile(fileName, content);
       await app.showScene(failure, `import.error.${failure}`);
       await app.press('import.backToLibrary');
     }
+
+    await setStorageFault(app.page, {method: 'put', keys: /^content:/, effect: 'full'});
+    await app.shareFile('Note.txt', PARAGRAPH);
+    await app.showScene('storageFull', 'import.error.storageFull');
+    await setStorageFault(app.page, null);
 
     await app.shareFile('Note.txt', PARAGRAPH);
     await app.getButton('reader.speedRead').waitFor();
