@@ -63,6 +63,8 @@ for (const {prototype} of [Array, String, Object.getPrototypeOf(Uint8Array)]) {
 }
 defineMissing(Symbol, {asyncIterator: Symbol('Symbol.asyncIterator')});
 defineMissing(Promise, {allSettled: settleAll});
+// The command-line VM of Hermes V1 has only `console.log`.
+defineMissing(console, {error: console.log, warn: console.log, info: console.log});
 defineMissing(globalThis, {
   global: globalThis,
   window: globalThis,
